@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '../utils/subscription';
+
+export interface NetworkMonitor {
+  subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
+}
