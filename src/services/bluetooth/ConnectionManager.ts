@@ -1,0 +1,213 @@
+import { ConnectBackoff } from './ConnectBackoff';
+import { MAX_LINK_COUNT, planLinks, type LinkCandidate } from './linkPlan';
+import { LinkPool } from './LinkPool';
+import type { BleLink, ConnectMode } from '../../adapters/BleAdapter';
+import { SECOND_MS } from '../../constants/time';
+import type { Tracker } from '../../db/schema';
+import { isBluetoothReady } from '../../store/phoneStore';
+import { selectStatus } from '../../store/trackerStore';
+import type { Unsubscribe } from '../../utils/subscription';
+import type { LinkCloseReason } from '../runtime/EventBus';
+import type { ServiceContext } from '../runtime/ServiceContext';
+import type { Task } from '../runtime/TaskRunner';
+import type { TrackerCache } from '../trackers/TrackerCache';
+
+/** How long an unheard priority tracker keeps its slot after a link loss or a Bluetooth start. */
+const SLOT_GRACE_PERIOD_MS = 20 * SECOND_MS;
+
+function hasLinkPriority({ separationMode }: Tracker): boolean {
+  return separationMode === 'left_behind' || separationMode === 'out_of_range';
+}
+
+/** Keeps paired trackers connected, within `MAX_LINK_COUNT`. */
+export class ConnectionManager {
+  private readonly pool: LinkPool;
+  private readonly backoff: ConnectBackoff;
+  private readonly enqueueTask: (task: Task) => Promise<void>;
+  private readonly gracePeriods = new Map<string, Unsubscribe>();
+  private hasAdoptedLinks = false;
+  private pairingHardwareId: string | null = null;
+  private requestedTrackerId: string | null = null;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly trackerCache: TrackerCache,
+  ) {
+    this.enqueueTask = context.tasks.createSerialQueue('Link update');
+    this.backoff = new ConnectBackoff(context.scheduler, () => this.queueUpdate());
+    this.pool = new LinkPool(context, {
+      onLinkClosed: (hardwareId, reason) => this.handleLinkClosed(hardwareId, reason),
+      onSlotFreed: () => this.queueUpdate(),
+      onButtonPress: (hardwareId) => {
+        const tracker = trackerCache.findByHardwareId(hardwareId);
+        if (tracker) context.events.emitEvent('buttonPressed', tracker.id);
+      },
+    });
+  }
+
+  subscribeToEvents(): void {
+    const { events } = this.context;
+    events.addListener('phoneStateChanged', () => this.handlePhoneState());
+    events.addListener('trackerAlertsChanged', () => this.queueUpdate());
+    events.addListener('trackerRemoved', ({ hardwareId }) =>
+      this.pool.closeLink(hardwareId, 'released'),
+    );
+    events.addListener('statusChanged', ({ trackerId, previousStatus }) => {
+      if (previousStatus === 'out_of_range') this.backoff.clearFailures(trackerId);
+      this.queueUpdate();
+    });
+  }
+
+  getLink(trackerId: string): BleLink | undefined {
+    const tracker = this.trackerCache.findById(trackerId);
+    return tracker && this.pool.getLink(tracker.hardwareId);
+  }
+
+  /** Connects a Nearby tracker so that it can ring, releasing another link if none is free. */
+  async requestLink(trackerId: string): Promise<void> {
+    if (selectStatus(this.context.trackerStore.getState(), trackerId) !== 'nearby') return;
+    this.requestedTrackerId = trackerId;
+    this.backoff.clearFailures(trackerId);
+    if (this.pool.listHardwareIds().every((hardwareId) => this.pool.getLink(hardwareId))) {
+      await this.ensureFreeSlot();
+    }
+    this.queueUpdate();
+  }
+
+  /** Connects an unpaired tag. The caller must call `endPairing` afterwards, whatever the result. */
+  async beginPairing(hardwareId: string): Promise<BleLink | null> {
+    this.pairingHardwareId = hardwareId;
+    await this.pool.closeLink(hardwareId, 'released');
+    await this.ensureFreeSlot();
+    return this.pool.openLink(hardwareId, 'direct');
+  }
+
+  isTagConnected(hardwareId: string): boolean {
+    return this.pool.getLink(hardwareId) !== undefined;
+  }
+
+  /** Keeps the link to `hardwareId` if a tracker was stored for it, and closes it otherwise. */
+  async endPairing(hardwareId: string): Promise<void> {
+    const tracker = this.trackerCache.findByHardwareId(hardwareId);
+    if (tracker && this.isTagConnected(hardwareId)) {
+      this.context.events.emitEvent('linkOpened', tracker.id, false);
+    } else {
+      await this.pool.closeLink(hardwareId, 'released');
+    }
+    this.pairingHardwareId = null;
+    this.queueUpdate();
+  }
+
+  private handlePhoneState(): void {
+    if (!isBluetoothReady(this.context.phoneStore.getState())) {
+      this.hasAdoptedLinks = false;
+      for (const hardwareId of this.pool.listHardwareIds()) {
+        void this.pool.closeLink(hardwareId, 'bluetooth_off');
+      }
+    }
+    this.queueUpdate();
+  }
+
+  private handleLinkClosed(hardwareId: string, reason: LinkCloseReason): void {
+    const tracker = this.trackerCache.findByHardwareId(hardwareId);
+    if (!tracker) return;
+    if (reason === 'lost') this.startGracePeriod(tracker.id);
+    this.context.events.emitEvent('linkClosed', tracker.id, reason);
+  }
+
+  private startGracePeriod(trackerId: string): void {
+    this.gracePeriods.get(trackerId)?.();
+    const cancelGracePeriod = this.context.scheduler.scheduleTask(SLOT_GRACE_PERIOD_MS, () => {
+      this.gracePeriods.delete(trackerId);
+      this.queueUpdate();
+    });
+    this.gracePeriods.set(trackerId, cancelGracePeriod);
+  }
+
+  /** When all slots are occupied, closes the one whose loss matters least. */
+  private async ensureFreeSlot(): Promise<void> {
+    const { ringingIds } = this.context.trackerStore.getState();
+    const getReleaseCost = (hardwareId: string): number => {
+      const tracker = this.trackerCache.findByHardwareId(hardwareId);
+      if (!tracker || !this.isTagConnected(hardwareId)) return 0;
+      return hasLinkPriority(tracker) || ringingIds.includes(tracker.id) ? 2 : 1;
+    };
+    const hardwareIds = this.pool.listHardwareIds();
+    const [cheapestId] = hardwareIds.sort(
+      (first, second) => getReleaseCost(first) - getReleaseCost(second),
+    );
+    if (cheapestId && hardwareIds.length >= MAX_LINK_COUNT)
+      await this.pool.closeLink(cheapestId, 'released');
+  }
+
+  private queueUpdate(): void {
+    void this.enqueueTask(async () => {
+      const { phoneStore } = this.context;
+      if (isBluetoothReady(phoneStore.getState()) && !this.hasAdoptedLinks) await this.adoptLinks();
+      // A link opened in a headless run would outlive its JavaScript runtime, or make the tag beep.
+      const state = phoneStore.getState();
+      if (isBluetoothReady(state) && state.appState !== 'headless') this.applyLinkPlan();
+    });
+  }
+
+  private async adoptLinks(): Promise<void> {
+    const { events, tasks } = this.context;
+    this.hasAdoptedLinks = true;
+    for (const { id, hardwareId } of this.trackerCache.listTrackers()) {
+      this.backoff.clearFailures(id);
+      this.startGracePeriod(id);
+      if (this.pool.getSlotState(hardwareId) || !this.trackerCache.findById(id)) continue;
+      await tasks.runTask('Link adoption', async () => {
+        if (await this.pool.adoptLink(hardwareId)) events.emitEvent('linkOpened', id, true);
+      });
+    }
+  }
+
+  private applyLinkPlan(): void {
+    const reservedIds = this.pairingHardwareId ? [this.pairingHardwareId] : [];
+    const occupiedIds = new Set([...this.pool.listHardwareIds(), ...reservedIds]);
+    const fixedIds = [...occupiedIds].filter(
+      (hardwareId) => this.pool.getSlotState(hardwareId) !== 'pending',
+    );
+    const candidates = this.trackerCache
+      .listTrackers()
+      .filter(({ id, hardwareId }) => !fixedIds.includes(hardwareId) && !this.backoff.isWaiting(id))
+      .map((tracker) => this.buildCandidate(tracker));
+    const plan = planLinks(candidates, Math.max(0, MAX_LINK_COUNT - fixedIds.length));
+
+    // A cancelled connect frees its slot asynchronously, which queues the next update.
+    for (const hardwareId of plan.cancelledHardwareIds)
+      void this.pool.closeLink(hardwareId, 'released');
+    const freeSlotCount = Math.max(0, MAX_LINK_COUNT - occupiedIds.size);
+    for (const { hardwareId, mode } of plan.connects.slice(0, freeSlotCount)) {
+      void this.connectTracker(hardwareId, mode);
+    }
+  }
+
+  private buildCandidate(tracker: Tracker): LinkCandidate {
+    return {
+      hardwareId: tracker.hardwareId,
+      hasPendingConnect: this.pool.getSlotState(tracker.hardwareId) === 'pending',
+      hasPriority: hasLinkPriority(tracker) || tracker.isBackInRangeAlertOn,
+      isHeard: selectStatus(this.context.trackerStore.getState(), tracker.id) === 'nearby',
+      isExpected: this.gracePeriods.has(tracker.id),
+      isRequested: this.requestedTrackerId === tracker.id,
+      lastSeenAt: tracker.lastSeenAt ?? 0,
+    };
+  }
+
+  private async connectTracker(hardwareId: string, mode: ConnectMode): Promise<void> {
+    const { adapters, events } = this.context;
+    const tracker = this.trackerCache.findByHardwareId(hardwareId);
+    if (!tracker) return;
+    try {
+      if (!(await this.pool.openLink(hardwareId, mode))) return;
+      if (this.requestedTrackerId === tracker.id) this.requestedTrackerId = null;
+      events.emitEvent('linkOpened', tracker.id, false);
+    } catch (error) {
+      adapters.logger.logInfo(`Connect failed in mode ${mode}`, error);
+      this.backoff.recordFailure(tracker.id);
+      this.queueUpdate();
+    }
+  }
+}
