@@ -1,0 +1,42 @@
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+
+/** A larger group shows one avatar fewer, and a count in the last slot. */
+export const MAX_PIN_SLOT_COUNT = 4;
+const PIN_HEIGHT = MIN_TOUCH_SIZE + 8;
+
+interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+/** A non-empty list of pins, drawn side by side at the position of the first. */
+export type PinGroup<Pin> = [Pin, ...Pin[]];
+
+function getGroupWidth(group: unknown[]): number {
+  return Math.min(group.length, MAX_PIN_SLOT_COUNT) * MIN_TOUCH_SIZE;
+}
+
+function doGroupsOverlap(first: PinGroup<ScreenPoint>, second: PinGroup<ScreenPoint>): boolean {
+  return (
+    Math.abs(first[0].x - second[0].x) < (getGroupWidth(first) + getGroupWidth(second)) / 2 &&
+    Math.abs(first[0].y - second[0].y) < PIN_HEIGHT
+  );
+}
+
+/** Merging widens a group, which can make it overlap another, so the result is added again. */
+function addGroup<Pin extends ScreenPoint>(
+  groups: PinGroup<Pin>[],
+  group: PinGroup<Pin>,
+): PinGroup<Pin>[] {
+  const overlapping = groups.find((other) => doGroupsOverlap(other, group));
+  if (!overlapping) return [...groups, group];
+  return addGroup(
+    groups.filter((other) => other !== overlapping),
+    [...overlapping, ...group],
+  );
+}
+
+/** Groups `pins` so that no pin hides another. */
+export function groupPins<Pin extends ScreenPoint>(pins: Pin[]): PinGroup<Pin>[] {
+  return pins.reduce<PinGroup<Pin>[]>((groups, pin) => addGroup(groups, [pin]), []);
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TrackerWithLocation } from '../../db/TrackerRepository';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
+import { useLastSeen } from '../../hooks/useLastSeen';
+import { useTrackerStatus } from '../../hooks/useTrackers';
+import { getProfile } from '../../services/trackers/trackerProfile';
+import { spacing } from '../../theme/tokens';
+import { formatShortLocation } from '../../utils/formatLocation';
+import AppText from '../AppText';
+import Card from '../Card';
+import Touchable from '../Touchable';
+import Avatar from './Avatar';
+import BatteryLevel from './BatteryLevel';
+import QuickAction from './QuickAction';
+import StatusPill from './StatusPill';
+
+function TrackerCard({ tracker }: { tracker: TrackerWithLocation }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isNarrow } = useCompactLayout();
+  const status = useTrackerStatus(tracker.id);
+  const { relativeTime, locationAgeNote } = useLastSeen(tracker);
+  const { id: trackerId, name, batteryPct, lastLocation } = tracker;
+
+  const locationText = lastLocation ? formatShortLocation(lastLocation) : t('devices.noLocation');
+  const batteryText = batteryPct === null ? null : t('devices.list.battery', { batteryPct });
+  const label = [
+    name,
+    t(`common.status.${status}`),
+    locationText,
+    locationAgeNote,
+    relativeTime,
+    batteryText,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={label}
+        onPress={() => navigation.navigate('DeviceDetail', { trackerId })}
+        style={styles.summary}
+      >
+        <Avatar profile={getProfile(tracker)} size={isNarrow ? 44 : 52} />
+        <View style={styles.text}>
+          <View style={styles.line}>
+            <AppText variant="heading" numberOfLines={2} style={styles.name}>
+              {name}
+            </AppText>
+            <StatusPill status={status} />
+          </View>
+          <AppText variant="small" tone={lastLocation ? 'text' : 'secondary'} numberOfLines={2}>
+            {locationText}
+          </AppText>
+          {locationAgeNote && (
+            <AppText variant="caption" tone="accent">
+              {locationAgeNote}
+            </AppText>
+          )}
+          <View style={styles.line}>
+            <AppText variant="caption" tone="secondary">
+              {relativeTime}
+            </AppText>
+            {batteryPct !== null && <BatteryLevel batteryPct={batteryPct} />}
+          </View>
+        </View>
+      </Touchable>
+      <QuickAction tracker={tracker} status={status} />
+    </Card>
+  );
+}
+
+export default memo(TrackerCard);
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  text: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  name: { flexShrink: 1 },
+});

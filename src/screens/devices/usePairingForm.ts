@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAction } from '../../hooks/useAction';
+import { useForm, type Form } from '../../hooks/useForm';
+import { useServices } from '../../hooks/useServices';
+import type { PairingErrorCode } from '../../services/bluetooth/PairingService';
+import type { TrackerProfile } from '../../services/trackers/trackerProfile';
+import type { NameErrorCode } from '../../utils/name';
+
+interface PairingForm extends Form<TrackerProfile> {
+  /** The name field shows its own errors. */
+  errorCode: Exclude<PairingErrorCode, NameErrorCode> | null;
+  isPairing: boolean;
+  pairTracker(): void;
+}
+
+export function usePairingForm(hardwareId: string): PairingForm {
+  const navigation = useNavigation();
+  const { adapters, pairing } = useServices();
+  const form = useForm<TrackerProfile>(() => ({ name: '', avatarPreset: 'keys', photo: null }));
+  const [errorCode, setErrorCode] = useState<PairingForm['errorCode']>(null);
+
+  const { runAction: pairTracker, isRunning: isPairing } = useAction(async () => {
+    form.markSubmitted();
+    setErrorCode(null);
+    Keyboard.dismiss();
+    const result = await pairing.pairTracker(hardwareId, form.values);
+    if (!result.ok) {
+      if (result.code !== 'name_empty' && result.code !== 'name_too_long')
+        setErrorCode(result.code);
+      return;
+    }
+    adapters.systemUi.playHaptic('success');
+    if (!navigation.isFocused()) return;
+    form.guard.allowLeaving();
+    navigation.reset({
+      index: 1,
+      routes: [
+        { name: 'DeviceList' },
+        { name: 'DeviceDetail', params: { trackerId: result.value.id } },
+      ],
+    });
+  });
+
+  return { ...form, errorCode, isPairing, pairTracker };
+}
