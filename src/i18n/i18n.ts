@@ -7,11 +7,26 @@ import { areas } from './en/areas';
 import { common } from './en/common';
 import { devices } from './en/devices';
 import { history } from './en/history';
+import { inbox } from './en/inbox';
 import { nearby } from './en/nearby';
+import { notify } from './en/notify';
 import { onboarding } from './en/onboarding';
 import { settings } from './en/settings';
+import { system } from './en/system';
 
-const translation = { alerts, areas, common, devices, history, nearby, onboarding, settings };
+const translation = {
+  alerts,
+  areas,
+  common,
+  devices,
+  history,
+  inbox,
+  nearby,
+  notify,
+  onboarding,
+  settings,
+  system,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
