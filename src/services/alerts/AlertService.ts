@@ -24,6 +24,17 @@ export class AlertService {
     this.deliveries.add(delivery);
   }
 
+  /** Changes no row when no alert has `alertId`. */
+  markAlertRead(alertId: string): void {
+    this.context.repositories.alerts.updateAlerts([alertId], { read: true });
+    this.context.events.emitEvent('dataChanged', ['alerts']);
+  }
+
+  markAllAlertsRead(): void {
+    this.context.repositories.alerts.markAllAlertsRead();
+    this.context.events.emitEvent('dataChanged', ['alerts']);
+  }
+
   async waitForNotifications(): Promise<void> {
     await Promise.all(this.deliveries);
   }
