@@ -23,8 +23,9 @@ const ALERT_KINDS = [
   'low_battery',
   'ring_phone',
 ] as const;
+const SEPARATION_KINDS = ['left_behind', 'out_of_range'] as const;
 export const AREA_TRIGGERS = ['enter', 'leave', 'both'] as const;
-export const SEPARATION_MODES = ['left_behind', 'out_of_range', 'never'] as const;
+export const SEPARATION_MODES = [...SEPARATION_KINDS, 'never'] as const;
 export const RETENTION_DAY_OPTIONS = [30, 90, 365] as const;
 export const APPEARANCES = ['dark', 'light', 'system'] as const;
 
@@ -169,6 +170,31 @@ export const alerts = sqliteTable(
   ],
 );
 
+/** A lost link whose alert is still pending. The row is deleted when the alert is stored. */
+export const separations = sqliteTable(
+  'separations',
+  {
+    /** Becomes the id of the alert, so a notification can be scheduled before the alert exists. */
+    id: text('id').primaryKey(),
+    kind: text('kind', { enum: SEPARATION_KINDS }).notNull(),
+    trackerId: text('tracker_id')
+      .notNull()
+      .unique()
+      .references(() => trackers.id, { onDelete: 'cascade' }),
+    /** The newest record that was written since the link loss. */
+    recordId: text('record_id').references(() => locationRecords.id, { onDelete: 'set null' }),
+    lastContactAt: integer('last_contact_at').notNull(),
+    /** The phone's position at `lastContactAt`. Null until it is known. */
+    origin: text('origin', { mode: 'json' }).$type<MeasuredPosition>(),
+    /** The time of the first fix in the current series of fixes away from `origin`. */
+    firstAwayFixAt: integer('first_away_fix_at'),
+    isNotificationScheduled: integer('is_notification_scheduled', { mode: 'boolean' })
+      .notNull()
+      .default(false),
+  },
+  (table) => [check('separations_kind', isOneOf(table.kind, SEPARATION_KINDS))],
+);
+
 /** Holds one row. */
 export const settings = sqliteTable(
   'settings',
@@ -190,8 +216,11 @@ export type Tracker = typeof trackers.$inferSelect;
 export type NewTracker = typeof trackers.$inferInsert;
 export type LocationRecord = typeof locationRecords.$inferSelect;
 export type NewLocationRecord = typeof locationRecords.$inferInsert;
+export type MeasuredPosition = Pick<LocationRecord, 'lat' | 'lon' | 'accuracyM'>;
 export type Area = typeof areas.$inferSelect;
 export type NewArea = typeof areas.$inferInsert;
 export type Alert = typeof alerts.$inferSelect;
 export type NewAlert = typeof alerts.$inferInsert;
+export type Separation = typeof separations.$inferSelect;
+export type NewSeparation = typeof separations.$inferInsert;
 export type StoredSettings = Omit<typeof settings.$inferSelect, 'id'>;

@@ -66,6 +66,21 @@ CREATE INDEX `location_records_by_tracker` ON `location_records` (`tracker_id`);
 CREATE INDEX `location_records_by_date` ON `location_records` (`tracker_id`,`local_date`);--> statement-breakpoint
 CREATE INDEX `location_records_by_age` ON `location_records` (`recorded_at`);--> statement-breakpoint
 CREATE INDEX `location_records_without_address` ON `location_records` (`sequence`) WHERE address IS NULL;--> statement-breakpoint
+CREATE TABLE `separations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`tracker_id` text NOT NULL,
+	`record_id` text,
+	`last_contact_at` integer NOT NULL,
+	`origin` text,
+	`first_away_fix_at` integer,
+	`is_notification_scheduled` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`tracker_id`) REFERENCES `trackers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`record_id`) REFERENCES `location_records`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "separations_kind" CHECK("separations"."kind" IN ('left_behind', 'out_of_range'))
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `separations_tracker_id_unique` ON `separations` (`tracker_id`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`retention_days` integer DEFAULT 365 NOT NULL,
