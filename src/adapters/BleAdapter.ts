@@ -29,6 +29,7 @@ export interface BleLink {
   readBatteryPct(): Promise<number | null>;
   readSerial(): Promise<string | null>;
   readFirmware(): Promise<string | null>;
+  /** As the platform reports it, which includes 127 for "unavailable". */
   readRssiDbm(): Promise<number | null>;
   writeAlertLevel(level: AlertLevel): Promise<void>;
   /** Turns off the tag's own beep on link loss. Has no effect where the tag lacks the setting. */
@@ -36,7 +37,10 @@ export interface BleLink {
 }
 
 export interface LinkListener {
-  /** Called at most once, and neither for a failed connect nor for `disconnectTag`. */
+  /**
+   * Called at most once, and neither for a failed connect nor for `disconnectTag`. When Bluetooth
+   * is switched off, only the state change is certain to be reported.
+   */
   onLinkLoss(): void;
   onButtonPress(): void;
 }

@@ -24,7 +24,7 @@ export interface SystemUi {
   playHaptic(pattern: HapticPattern): void;
   /** Sets the appearance of system views, such as pickers and the navigation bar. */
   setAppearance(appearance: Appearance): void;
-  /** Opens the phone's maps app with a route to `destination`. */
+  /** Opens the phone's maps app with a route to `destination` (iOS) or a pin on it (Android). */
   openDirections(destination: Position, label: string): Promise<void>;
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
