@@ -10,8 +10,10 @@ export default function ButtonRow({ children }: { children: ReactNode }): ReactE
   if (hasLargeText) return <View style={styles.column}>{children}</View>;
   return (
     <View style={styles.row}>
-      {Children.map(children, (button) => (
-        <View style={styles.cell}>{button}</View>
+      {Children.toArray(children).map((button, index) => (
+        <View key={index} style={styles.cell}>
+          {button}
+        </View>
       ))}
     </View>
   );

@@ -2,21 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from './ConfirmDialog';
-import type { DiscardGuard } from '../hooks/useDiscardGuard';
+import type { DiscardPrompt } from '../hooks/useForm';
 
-export default function DiscardDialog({ guard }: { guard: DiscardGuard }): ReactElement {
+export default function DiscardDialog(prompt: DiscardPrompt): ReactElement {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
-      isVisible={guard.isConfirming}
+      {...prompt}
       isDestructive
       icon="pen"
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
-      onConfirm={guard.confirmDiscard}
-      onCancel={guard.cancelDiscard}
     />
   );
 }

@@ -9,17 +9,16 @@ import { useContentPadding } from '../hooks/useContentPadding';
 import { radii, spacing } from '../theme/tokens';
 
 interface Props {
-  isVisible: boolean;
   title: string;
   children: ReactNode;
   onClose(): void;
 }
 
-export default function Sheet({ isVisible, title, children, onClose }: Props): ReactElement {
+export default function Sheet({ title, children, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
   return (
-    <AppModal isVisible={isVisible} onClose={onClose} style={styles.sheet}>
+    <AppModal isVisible onClose={onClose} style={styles.sheet}>
       <View style={styles.header}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}

@@ -1,6 +1,6 @@
 import { Input, makeStyles, useTheme } from '@rneui/themed';
 import { useState, type ReactElement } from 'react';
-import type { TextInputProps } from 'react-native';
+import { ActivityIndicator, type TextInputProps } from 'react-native';
 
 import Icon, { type IconName } from './Icon';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -11,12 +11,14 @@ interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
   errorMessage?: string;
   icon?: IconName;
+  isBusy?: boolean;
 }
 
 export default function TextField({
   label,
   errorMessage,
   icon,
+  isBusy,
   ...inputProps
 }: Props): ReactElement {
   const styles = useStyles();
@@ -30,6 +32,7 @@ export default function TextField({
       errorMessage={errorMessage}
       renderErrorMessage={false}
       leftIcon={icon && <Icon name={icon} size={15} tone="secondary" />}
+      rightIcon={isBusy ? <ActivityIndicator color={palette.accent} /> : undefined}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       keyboardAppearance={mode}

@@ -5,6 +5,8 @@ export const queryKeys = {
   alertPages: ['alerts', 'pages'],
   unreadAlertCount: ['alerts', 'unreadCount'],
   safeAreas: ['areas', 'safe'],
+  getExpiringTrackersKey: (retentionDays: number) =>
+    ['trackers', 'expiring', retentionDays] as const,
   getAreasKey: (trackerId: string) => ['areas', 'tracker', trackerId] as const,
   getDayRecordsKey: (trackerId: string, localDate: string) =>
     ['records', 'day', trackerId, localDate] as const,

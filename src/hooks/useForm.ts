@@ -1,26 +1,68 @@
-import { useState } from 'react';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { useDiscardGuard, type DiscardGuard } from './useDiscardGuard';
+export interface DiscardPrompt {
+  isVisible: boolean;
+  onConfirm(): void;
+  onCancel(): void;
+}
 
 export interface Form<Values> {
   values: Values;
   wasSubmitted: boolean;
-  guard: DiscardGuard;
+  discardPrompt: DiscardPrompt;
   changeValues(changes: Partial<Values>): void;
-  markSubmitted(): void;
+  /** Returns false once the form is closed, for a tap that lands during its exit animation. */
+  beginSubmit(): boolean;
+  /** Leaves the screen without asking, by `action` or else by going back. */
+  closeForm(action?: NavigationAction): void;
 }
 
-/** Holds a form's values, and asks before edited ones are discarded. */
+/** Holds a form's values, and asks before any way of leaving the screen discards edits. */
 export function useForm<Values extends object>(getInitialValues: () => Values): Form<Values> {
+  const navigation = useNavigation();
   const [initialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
   const [wasSubmitted, setSubmitted] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const isClosedRef = useRef(false);
+
+  usePreventRemove(!shallow(values, initialValues), ({ data }) => {
+    if (isClosedRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  const closeForm = (action: NavigationAction = CommonActions.goBack()): void => {
+    isClosedRef.current = true;
+    setBlockedAction(undefined);
+    // The user may have left while a slow save was running.
+    if (navigation.isFocused()) navigation.dispatch(action);
+  };
+
   return {
     values,
     wasSubmitted,
-    guard: useDiscardGuard(!shallow(values, initialValues)),
+    discardPrompt: {
+      isVisible: blockedAction !== undefined,
+      onConfirm: () => {
+        setBlockedAction(undefined);
+        if (blockedAction) navigation.dispatch(blockedAction);
+      },
+      onCancel: () => setBlockedAction(undefined),
+    },
     changeValues: (changes) => setValues((current) => ({ ...current, ...changes })),
-    markSubmitted: () => setSubmitted(true),
+    beginSubmit: () => {
+      Keyboard.dismiss();
+      setSubmitted(true);
+      return !isClosedRef.current;
+    },
+    closeForm,
   };
 }

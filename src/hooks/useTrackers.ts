@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/shallow';
 
 import { queryKeys } from './queryKeys';
 import { useServices } from './useServices';
+import type { RetentionDays, Tracker } from '../db/schema';
 import type { TrackerWithLocation } from '../db/TrackerRepository';
 import { selectStatus, type TrackerStatus } from '../store/trackerStore';
 
@@ -38,4 +39,14 @@ export function useInRangeIds(): string[] {
       Object.keys(statusById).filter((id) => statusById[id] !== 'out_of_range'),
     ),
   );
+}
+
+/** Returns the trackers whose last location is older than `retentionDays`. */
+export function useTrackersLosingLocation(retentionDays: RetentionDays): Tracker[] {
+  const { retention } = useServices();
+  const query = useQuery({
+    queryKey: queryKeys.getExpiringTrackersKey(retentionDays),
+    queryFn: () => retention.listTrackersLosingLocation(retentionDays),
+  });
+  return query.data ?? [];
 }

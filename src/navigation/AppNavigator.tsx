@@ -11,25 +11,38 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Routes } from './routes';
 import { withTracker } from './withTracker';
+import type { NotificationTap } from '../adapters/Notifier';
+import { useAction } from '../hooks/useAction';
 import { useServices } from '../hooks/useServices';
 import { useSettings } from '../hooks/useSettings';
+import AlertsScreen from '../screens/alerts/AlertsScreen';
+import NotifyMeScreen from '../screens/alerts/NotifyMeScreen';
+import AreasScreen from '../screens/areas/AreasScreen';
+import EditAreaScreen from '../screens/areas/EditAreaScreen';
 import AddDeviceScreen from '../screens/devices/AddDeviceScreen';
 import DeviceDetailScreen from '../screens/devices/DeviceDetailScreen';
 import DeviceListScreen from '../screens/devices/DeviceListScreen';
+import EditDeviceScreen from '../screens/devices/EditDeviceScreen';
 import NameDeviceScreen from '../screens/devices/NameDeviceScreen';
+import HistoryScreen from '../screens/history/HistoryScreen';
 import FindNearbyScreen from '../screens/nearby/FindNearbyScreen';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
+import { SWIPE_BACK_EDGE_WIDTH } from '../theme/tokens';
 
 const Stack = createStackNavigator<Routes>();
 
 const DeviceDetailRoute = withTracker<'DeviceDetail'>(DeviceDetailScreen);
 const FindNearbyRoute = withTracker<'FindNearby'>(FindNearbyScreen);
-
-/** Narrower than the default, so that a drag on a map or slider does not start swipe-back. */
-const SWIPE_BACK_EDGE_WIDTH = 20;
+const EditDeviceRoute = withTracker<'EditDevice'>(EditDeviceScreen);
+const HistoryRoute = withTracker<'History'>(HistoryScreen);
+const AreasRoute = withTracker<'Areas'>(AreasScreen);
+const EditAreaRoute = withTracker<'EditArea'>(EditAreaScreen);
+const NotifyMeRoute = withTracker<'NotifyMe'>(NotifyMeScreen);
 
 export default function AppNavigator(): ReactElement {
-  const { retention } = useServices();
+  const { adapters, alerts, retention } = useServices();
   const { onboardingDone } = useSettings();
   const { mode, palette } = useTheme().theme;
   const isMotionReduced = useReducedMotion();
@@ -39,6 +52,17 @@ export default function AppNavigator(): ReactElement {
   useEffect(() => {
     if (isReady) retention.startCleanup();
   }, [isReady, retention]);
+
+  const { runAction: openNotification } = useAction(({ id, trackerId }: NotificationTap) => {
+    navigationRef.navigate('DeviceDetail', { trackerId });
+    alerts.markAlertRead(id);
+  });
+  // The tap that launched the app is reported on subscription, so this waits for the navigator.
+  useEffect(
+    () =>
+      isReady && onboardingDone ? adapters.notifier.subscribeToTaps(openNotification) : undefined,
+    [isReady, onboardingDone, adapters, openNotification],
+  );
 
   const baseTheme = mode === 'dark' ? DarkTheme : DefaultTheme;
   return (
@@ -63,6 +87,14 @@ export default function AppNavigator(): ReactElement {
             <Stack.Screen name="NameDevice" component={NameDeviceScreen} />
             <Stack.Screen name="DeviceDetail" component={DeviceDetailRoute} />
             <Stack.Screen name="FindNearby" component={FindNearbyRoute} />
+            <Stack.Screen name="EditDevice" component={EditDeviceRoute} />
+            <Stack.Screen name="History" component={HistoryRoute} />
+            <Stack.Screen name="Areas" component={AreasRoute} />
+            <Stack.Screen name="EditArea" component={EditAreaRoute} />
+            <Stack.Screen name="NotifyMe" component={NotifyMeRoute} />
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -1,5 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { Area } from '../db/schema';
 import type { TrackerWithLocation } from '../db/TrackerRepository';
 
 type TrackerParams = { trackerId: string };
@@ -11,8 +12,8 @@ type TrackerRoutes = {
   History: TrackerParams;
   NotifyMe: TrackerParams;
   Areas: TrackerParams;
-  /** Without `areaId` it adds an area, which `isSafe` starts as a safe area. */
-  EditArea: TrackerParams & { areaId?: string; isSafe?: boolean };
+  /** `area` holds the form's initial values. Without it, the screen adds an area. */
+  EditArea: TrackerParams & { area?: Area; startsSafe?: boolean };
 };
 
 export type Routes = TrackerRoutes & {

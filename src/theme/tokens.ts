@@ -4,6 +4,9 @@ export const radii = { xs: 6, sm: 10, md: 14, lg: 18, xl: 24, full: 999 } as con
 
 export const MIN_TOUCH_SIZE = 48;
 
+/** The strip at the screen's left edge that belongs to swipe-back, and to no other gesture. */
+export const SWIPE_BACK_EDGE_WIDTH = 20;
+
 export const MOTION_DURATION_MS = 350;
 
 export const fontFamilies = {

@@ -1,4 +1,5 @@
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import type { Group } from '../../utils/groups';
 
 /** A larger group shows one avatar fewer, and a count in the last slot. */
 export const MAX_PIN_SLOT_COUNT = 4;
@@ -9,14 +10,11 @@ interface ScreenPoint {
   y: number;
 }
 
-/** A non-empty list of pins, drawn side by side at the position of the first. */
-export type PinGroup<Pin> = [Pin, ...Pin[]];
-
 function getGroupWidth(group: unknown[]): number {
   return Math.min(group.length, MAX_PIN_SLOT_COUNT) * MIN_TOUCH_SIZE;
 }
 
-function doGroupsOverlap(first: PinGroup<ScreenPoint>, second: PinGroup<ScreenPoint>): boolean {
+function doGroupsOverlap(first: Group<ScreenPoint>, second: Group<ScreenPoint>): boolean {
   return (
     Math.abs(first[0].x - second[0].x) < (getGroupWidth(first) + getGroupWidth(second)) / 2 &&
     Math.abs(first[0].y - second[0].y) < PIN_HEIGHT
@@ -24,10 +22,7 @@ function doGroupsOverlap(first: PinGroup<ScreenPoint>, second: PinGroup<ScreenPo
 }
 
 /** Merging widens a group, which can make it overlap another, so the result is added again. */
-function addGroup<Pin extends ScreenPoint>(
-  groups: PinGroup<Pin>[],
-  group: PinGroup<Pin>,
-): PinGroup<Pin>[] {
+function addGroup<Pin extends ScreenPoint>(groups: Group<Pin>[], group: Group<Pin>): Group<Pin>[] {
   const overlapping = groups.find((other) => doGroupsOverlap(other, group));
   if (!overlapping) return [...groups, group];
   return addGroup(
@@ -36,7 +31,7 @@ function addGroup<Pin extends ScreenPoint>(
   );
 }
 
-/** Groups `pins` so that no pin hides another. */
-export function groupPins<Pin extends ScreenPoint>(pins: Pin[]): PinGroup<Pin>[] {
-  return pins.reduce<PinGroup<Pin>[]>((groups, pin) => addGroup(groups, [pin]), []);
+/** Groups `pins` so that no pin hides another. A group stands at its first pin. */
+export function groupPins<Pin extends ScreenPoint>(pins: Pin[]): Group<Pin>[] {
+  return pins.reduce<Group<Pin>[]>((groups, pin) => addGroup(groups, [pin]), []);
 }

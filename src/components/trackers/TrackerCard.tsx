@@ -11,8 +11,7 @@ import { getProfile } from '../../services/trackers/trackerProfile';
 import { spacing } from '../../theme/tokens';
 import { formatShortLocation } from '../../utils/formatLocation';
 import AppText from '../AppText';
-import Card from '../Card';
-import Touchable from '../Touchable';
+import ItemCard from '../ItemCard';
 import Avatar from './Avatar';
 import BatteryLevel from './BatteryLevel';
 import QuickAction from './QuickAction';
@@ -40,60 +39,34 @@ function TrackerCard({ tracker }: { tracker: TrackerWithLocation }): ReactElemen
     .join(', ');
 
   return (
-    <Card style={styles.card}>
-      <Touchable
-        label={label}
-        onPress={() => navigation.navigate('DeviceDetail', { trackerId })}
-        style={styles.summary}
-      >
-        <Avatar profile={getProfile(tracker)} size={isNarrow ? 44 : 52} />
-        <View style={styles.text}>
-          <View style={styles.line}>
-            <AppText variant="heading" numberOfLines={2} style={styles.name}>
-              {name}
-            </AppText>
-            <StatusPill status={status} />
-          </View>
-          <AppText variant="small" tone={lastLocation ? 'text' : 'secondary'} numberOfLines={2}>
-            {locationText}
-          </AppText>
-          {locationAgeNote && (
-            <AppText variant="caption" tone="accent">
-              {locationAgeNote}
-            </AppText>
-          )}
-          <View style={styles.line}>
-            <AppText variant="caption" tone="secondary">
-              {relativeTime}
-            </AppText>
-            {batteryPct !== null && <BatteryLevel batteryPct={batteryPct} />}
-          </View>
-        </View>
-      </Touchable>
-      <QuickAction tracker={tracker} status={status} />
-    </Card>
+    <ItemCard
+      title={name}
+      label={label}
+      leading={<Avatar profile={getProfile(tracker)} size={isNarrow ? 44 : 52} />}
+      badge={<StatusPill status={status} />}
+      control={<QuickAction tracker={tracker} status={status} />}
+      onPress={() => navigation.navigate('DeviceDetail', { trackerId })}
+    >
+      <AppText variant="small" tone={lastLocation ? 'text' : 'secondary'} numberOfLines={2}>
+        {locationText}
+      </AppText>
+      {locationAgeNote && (
+        <AppText variant="caption" tone="accent">
+          {locationAgeNote}
+        </AppText>
+      )}
+      <View style={styles.details}>
+        <AppText variant="caption" tone="secondary">
+          {relativeTime}
+        </AppText>
+        {batteryPct !== null && <BatteryLevel batteryPct={batteryPct} />}
+      </View>
+    </ItemCard>
   );
 }
 
 export default memo(TrackerCard);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    paddingRight: spacing.xs,
-  },
-  text: { flex: 1, gap: 2 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
-  name: { flexShrink: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -1,1 +1,35 @@
-export const areas = {} as const;
+export const areas = {
+  title: 'Areas',
+  listTitle: 'Your areas',
+  areaCount: '{{areaCount}} of 10',
+  add: 'Add Area',
+  emptyTitle: 'No areas yet',
+  emptyMessage:
+    'Add a place such as home or a hotel, and get told when {{name}} leaves or arrives.',
+  rangeNote: 'Area alerts work only while the tracker is near this phone.',
+  switchLabel: 'Alerts for {{name}}',
+  triggerSummaries: { enter: 'When it enters', leave: 'When it leaves', both: 'Enters or leaves' },
+  states: { inside: 'Inside', outside: 'Outside', unknown: 'Not checked yet', off: 'Off' },
+  safe: 'Safe area',
+  editor: {
+    search: 'Search for an address',
+    useMyLocation: 'Use my location',
+    namePlaceholder: 'Home, Work, Hotel',
+    radius: 'Radius',
+    trigger: 'Alert me when {{name}}',
+    triggers: { enter: 'Enters', leave: 'Leaves', both: 'Both' },
+    safeHint: 'No left-behind alerts here',
+    deleteTitle: 'Delete {{name}}?',
+    deleteMessage: 'Its past alerts stay in your Inbox.',
+    deleteConfirm: 'Delete Area',
+  },
+  errors: {
+    query_empty: 'Type an address to search for',
+    not_found: 'Address not found',
+    search_failed: 'Address not found. Check your connection, or tap the map.',
+    location_unavailable: 'Your location is not available. Search for an address, or tap the map.',
+    center_missing: 'Choose a place first: search for an address, or tap the map.',
+    limit_reached: 'You have reached the limit of 10 areas. Delete one to add another.',
+    area_removed: 'This area was deleted.',
+  },
+} as const;

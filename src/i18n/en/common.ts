@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
-  done: 'Done',
   later: 'Later',
   loading: 'Loading',
   retry: 'Retry',
@@ -55,7 +54,7 @@ export const common = {
     location_off: 'Location is off, so places are not being recorded.',
     location_refused: 'Tagfinch needs location access to record where things were last seen.',
     location_approximate: 'Approximate location is too rough to record. Turn on precise location.',
-    background_location_refused: 'Area alerts may not arrive unless location is set to Always.',
+    background_location_refused: 'Alerts may not arrive unless location is set to Always.',
     notifications_refused: 'Notifications are not allowed, so alerts only reach the Inbox.',
   },
   problemActions: {

@@ -1,1 +1,19 @@
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  showMonth: 'Choose a date in {{month}}',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  dayWithRecords: '{{date}}, has records',
+  recordCount_one: '1 record',
+  recordCount_other: '{{count}} records',
+  sources: { connect: 'Connected', disconnect: 'Lost connection', periodic: 'On the move' },
+  run: 'In and out of range · {{count}} records',
+  gap: 'Not seen for {{duration}}',
+  deleteRecord: 'Delete record',
+  deleted: 'Record deleted',
+  share: 'Share this day as GPX',
+  emptyTitle: 'No records for this date',
+  emptyMessage: 'Dates with a dot have records.',
+  showLastDay: 'Show last seen day',
+  disclaimer: 'Locations can be late or wrong.',
+} as const;

@@ -1,1 +1,27 @@
-export const notify = {} as const;
+export const notify = {
+  title: 'Notify me',
+  invitation: 'Choose an alert before it gets lost',
+  separationTitle: 'If we get separated',
+  modes: {
+    left_behind: 'When I leave it behind',
+    out_of_range: 'As soon as it is out of range',
+    never: 'Never',
+  },
+  modeHints: {
+    left_behind: 'For keys and bags: when you walk away without it',
+    out_of_range: 'For pets and people: after a minute without contact, anywhere',
+    never: 'It still remembers where it was last seen',
+  },
+  noSafeArea: 'Add a safe area, such as home, where leaving things behind is fine.',
+  safeAreas: 'Silent in: {{names}}',
+  needsLink: 'This alert works only once the tracker is connected.',
+  notificationsOff: 'Notifications are off in Settings, so alerts only reach the Inbox.',
+  turnOn: 'Turn on',
+  moreTitle: 'Also',
+  backInRange: 'Tell me when it is back',
+  backInRangeHint: 'Once, such as for luggage at the carousel',
+  backInRangeSummary: 'When it is back',
+  ringPhone: 'Ring my phone',
+  ringPhoneHint: 'Press the tracker’s button twice',
+  lowBattery: 'You are always told when the battery is low.',
+} as const;

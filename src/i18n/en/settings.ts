@@ -1,1 +1,65 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  preferences: 'Preferences',
+  units: 'Distance units',
+  retention: 'Keep history for',
+  days: '{{count}} days',
+  retentionHint: 'Older records and alerts are deleted when the app starts.',
+  retentionWarning: 'Records and alerts older than {{count}} days will be deleted for good.',
+  retentionLoss: 'You will lose the last known location of {{names}}.',
+  retentionConfirm: 'Delete older history',
+  appearance: 'Appearance',
+  appearances: { dark: 'Dark', light: 'Light', system: 'System' },
+  notifications: 'Notifications',
+  permissions: 'Permissions',
+  permissionNames: { bluetooth: 'Bluetooth', location: 'Location', notifications: 'Notifications' },
+  permissionStates: {
+    allowed: 'Allowed',
+    always: 'Always',
+    bluetooth_unsupported: 'Unsupported',
+    bluetooth_refused: 'Not allowed',
+    bluetooth_off: 'Off',
+    location_off: 'Off',
+    location_refused: 'Not allowed',
+    location_approximate: 'Approximate',
+    background_location_refused: 'While in use',
+    notifications_refused: 'Not allowed',
+  },
+  about: 'About',
+  version: 'Version {{version}}',
+  topics: { accuracy: 'About accuracy', data: 'Your data' },
+  facts: {
+    source: {
+      title: 'Locations come from your phone',
+      text: 'A tracker has no GPS. Its location is where your phone was when it last heard the tracker. If someone moves it after that, the map does not change.',
+    },
+    distance: {
+      title: 'Distance is an estimate',
+      text: 'It is worked out from signal strength. Walls, bags and your own body weaken the signal, so a tracker can seem much farther away than it is.',
+    },
+    direction: {
+      title: 'The arrow is not a bearing',
+      text: 'It shows whether the signal is getting stronger or weaker as you walk. It does not point at the tracker.',
+    },
+    delay: {
+      title: 'Alerts can be late or wrong',
+      text: 'Network, permissions, Bluetooth, battery saving and your surroundings all play a part. Do not rely on Tagfinch alone to keep a person or pet safe.',
+    },
+    storage: {
+      title: 'It stays on this phone',
+      text: 'There is no account and no Tagfinch server. Trackers, history and photos are kept out of cloud backups, so they do not move to a new phone.',
+    },
+    network: {
+      title: 'Two things use the internet',
+      text: 'Maps are loaded from Mapbox, which sees the part of the map that you view. Addresses come from your phone’s own lookup service, which receives the position or your search.',
+    },
+    sharing: {
+      title: 'You choose what to share',
+      text: 'A location or a day of history is passed to another app only when you tap Share or Directions.',
+    },
+    deletion: {
+      title: 'Deleting is final',
+      text: 'Removing a tracker deletes its history, areas, alerts and photo. Uninstalling the app deletes everything.',
+    },
+  },
+} as const;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useShareLocation } from './useShareLocation';
+import NotifyMeRow from '../../components/alerts/NotifyMeRow';
 import AppButton from '../../components/AppButton';
 import ButtonRow from '../../components/ButtonRow';
 import DeviceInfoCard from '../../components/devices/DeviceInfoCard';
@@ -62,6 +63,7 @@ export default function DeviceDetailScreen({
           </ButtonRow>
           <SoundHint tracker={tracker} />
           <DeviceInfoCard tracker={tracker} />
+          <NotifyMeRow tracker={tracker} />
         </ScreenBody>
       </MapPanel>
     </View>

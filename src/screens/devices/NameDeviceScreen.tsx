@@ -38,7 +38,7 @@ export default function NameDeviceScreen({ route }: ScreenProps<'NameDevice'>): 
           />
         </ScreenBody>
       </Screen>
-      <DiscardDialog guard={form.guard} />
+      <DiscardDialog {...form.discardPrompt} />
     </KeyboardSafeView>
   );
 }

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import { useForm, type Form } from '../../hooks/useForm';
@@ -17,15 +16,13 @@ interface PairingForm extends Form<TrackerProfile> {
 }
 
 export function usePairingForm(hardwareId: string): PairingForm {
-  const navigation = useNavigation();
   const { adapters, pairing } = useServices();
   const form = useForm<TrackerProfile>(() => ({ name: '', avatarPreset: 'keys', photo: null }));
   const [errorCode, setErrorCode] = useState<PairingForm['errorCode']>(null);
 
   const { runAction: pairTracker, isRunning: isPairing } = useAction(async () => {
-    form.markSubmitted();
+    if (!form.beginSubmit()) return;
     setErrorCode(null);
-    Keyboard.dismiss();
     const result = await pairing.pairTracker(hardwareId, form.values);
     if (!result.ok) {
       if (result.code !== 'name_empty' && result.code !== 'name_too_long')
@@ -33,15 +30,10 @@ export function usePairingForm(hardwareId: string): PairingForm {
       return;
     }
     adapters.systemUi.playHaptic('success');
-    if (!navigation.isFocused()) return;
-    form.guard.allowLeaving();
-    navigation.reset({
-      index: 1,
-      routes: [
-        { name: 'DeviceList' },
-        { name: 'DeviceDetail', params: { trackerId: result.value.id } },
-      ],
-    });
+    const detailRoute = { name: 'DeviceDetail', params: { trackerId: result.value.id } };
+    form.closeForm(
+      CommonActions.reset({ index: 1, routes: [{ name: 'DeviceList' }, detailRoute] }),
+    );
   });
 
   return { ...form, errorCode, isPairing, pairTracker };

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+import type { PhoneProblem } from '../services/phone/phoneProblems';
+
+export interface LocationDisclosure {
+  isVisible: boolean;
+  onConfirm(): void;
+  onOpenSettings(): void;
+  onCancel(): void;
+}
+
+interface ProblemFix {
+  /** Opens the app's system settings when there is no problem, or none that can be fixed. */
+  fixProblem(): void;
+  /** Precedes the prompt for background location, as the app stores require. */
+  disclosure: LocationDisclosure;
+}
+
+export function useProblemFix(problem: PhoneProblem | undefined): ProblemFix {
+  const { adapters, phone } = useServices();
+  const [isDisclosureVisible, setDisclosureVisible] = useState(false);
+
+  const { runAction: openSettings } = useAction(() => {
+    setDisclosureVisible(false);
+    return adapters.permissions.openSettings('app');
+  });
+  const { runAction: resolveProblem } = useAction(() => {
+    setDisclosureVisible(false);
+    return problem && problem !== 'bluetooth_unsupported'
+      ? phone.resolveProblem(problem)
+      : openSettings();
+  });
+
+  return {
+    fixProblem:
+      problem === 'background_location_refused' ? () => setDisclosureVisible(true) : resolveProblem,
+    disclosure: {
+      isVisible: isDisclosureVisible,
+      onConfirm: resolveProblem,
+      onOpenSettings: openSettings,
+      onCancel: () => setDisclosureVisible(false),
+    },
+  };
+}
