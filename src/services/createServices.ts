@@ -1,6 +1,13 @@
 import type { Adapters } from '../adapters/Adapters';
 import type { DistanceUnits } from '../utils/units';
 import { AlertService } from './alerts/AlertService';
+import { BackInRangeRule } from './alerts/BackInRangeRule';
+import { LeftBehindRule } from './alerts/LeftBehindRule';
+import { LowBatteryRule } from './alerts/LowBatteryRule';
+import { NotificationSender } from './alerts/NotificationSender';
+import { OutOfRangeRule } from './alerts/OutOfRangeRule';
+import { RingPhoneRule } from './alerts/RingPhoneRule';
+import { SeparationMonitor } from './alerts/SeparationMonitor';
 import { AreaService } from './areas/AreaService';
 import { BatteryMonitor } from './bluetooth/BatteryMonitor';
 import { ConnectionManager } from './bluetooth/ConnectionManager';
@@ -53,11 +60,25 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const sound = new SoundController(context, connections);
   const position = new PositionService(context);
   const locationUpdates = new LocationUpdates(context, trackerCache, position);
-  const alerts = new AlertService(context);
+  const notifications = new NotificationSender(context);
+  const alerts = new AlertService(context, notifications);
+  const leftBehindRule = new LeftBehindRule(context, alerts, locationUpdates);
+  const outOfRangeRule = new OutOfRangeRule(context, alerts, notifications);
+  const separations = new SeparationMonitor(context, position, {
+    left_behind: leftBehindRule,
+    out_of_range: outOfRangeRule,
+  });
 
   // Listeners run in this order. `trackerCache` is first, so the others read current rows.
+  // The alert rules follow, so their state exists when the same event causes a record.
   const subscribers = [
     trackerCache,
+    separations,
+    leftBehindRule,
+    outOfRangeRule,
+    new BackInRangeRule(context, alerts),
+    new LowBatteryRule(context, alerts),
+    new RingPhoneRule(context, alerts),
     scans,
     connections,
     new PresenceMonitor(context, trackerCache, scans),
@@ -68,6 +89,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     new AddressResolver(context),
   ];
   for (const subscriber of subscribers) subscriber.subscribeToEvents();
+  separations.restoreSeparations();
   phone.startMonitoring();
 
   return {

@@ -1,27 +1,26 @@
-import { formatAlertText } from './alertText';
+import type { NotificationSender } from './NotificationSender';
 import type { Alert, NewAlert } from '../../db/schema';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
-export type AlertDraft = Omit<NewAlert, 'id' | 'read'>;
+/** `id` is generated when it is omitted. */
+export type AlertDraft = Omit<NewAlert, 'id' | 'read'> & { id?: string };
 
 /** The one path for every kind of alert: the Inbox first, then a notification if allowed. */
 export class AlertService {
-  private readonly deliveries = new Set<Promise<void>>();
-
-  constructor(private readonly context: ServiceContext) {}
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly notifications: NotificationSender,
+  ) {}
 
   /** Call inside the transaction that causes the alert, and `announceAlert` after its commit. */
   insertAlert(draft: AlertDraft): Alert {
     const { adapters, repositories } = this.context;
-    return repositories.alerts.insertAlert({ ...draft, id: adapters.createUuid() });
+    return repositories.alerts.insertAlert({ ...draft, id: draft.id ?? adapters.createUuid() });
   }
 
   announceAlert(alertId: string): void {
     this.context.events.emitEvent('dataChanged', ['alerts']);
-    const delivery = this.context.tasks
-      .runTask('Notification', () => this.showNotification(alertId))
-      .finally(() => this.deliveries.delete(delivery));
-    this.deliveries.add(delivery);
+    this.notifications.showNotification(alertId);
   }
 
   /** Changes no row when no alert has `alertId`. */
@@ -35,22 +34,7 @@ export class AlertService {
     this.context.events.emitEvent('dataChanged', ['alerts']);
   }
 
-  async waitForNotifications(): Promise<void> {
-    await Promise.all(this.deliveries);
-  }
-
-  private async showNotification(alertId: string): Promise<void> {
-    const { adapters, phoneStore, repositories } = this.context;
-    const isAllowed =
-      repositories.settings.getSettings().notificationsOn &&
-      phoneStore.getState().permissions.notifications === 'granted';
-    const alert = repositories.alerts.findAlert(alertId);
-    if (!isAllowed || !alert) return;
-    await adapters.notifier.showNotification({
-      id: alert.id,
-      channel: 'alerts',
-      trackerId: alert.trackerId,
-      ...formatAlertText(alert),
-    });
+  waitForNotifications(): Promise<void> {
+    return this.notifications.waitForRequests();
   }
 }

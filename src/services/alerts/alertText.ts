@@ -2,20 +2,33 @@ import type { AlertDetails } from '../../db/AlertRepository';
 import { i18n } from '../../i18n/i18n';
 import { formatShortLocation } from '../../utils/formatLocation';
 
+export type AlertContent = Pick<
+  AlertDetails,
+  'kind' | 'trackerName' | 'areaName' | 'batteryPct' | 'location'
+>;
+
 export interface AlertText {
   title: string;
   body: string;
 }
 
-/** Returns the text of an alert, for both the Inbox and its notification. */
-export function formatAlertText({
-  kind,
-  trackerName,
-  areaName,
-  location,
-}: AlertDetails): AlertText {
+function formatAlertBody({ kind, batteryPct, location }: AlertContent): string {
+  if (kind === 'low_battery' && batteryPct !== null)
+    return i18n.t('alerts.batteryLeft', { batteryPct });
+  const locationText = location ? formatShortLocation(location) : '';
+  return locationText || i18n.t(`alerts.defaultBodies.${kind}`);
+}
+
+/** Returns the text of an alert in the Inbox. `body` is never empty. */
+export function formatAlertText(alert: AlertContent): AlertText {
+  const { kind, trackerName, areaName } = alert;
   return {
     title: i18n.t(`alerts.titles.${kind}`, { trackerName, areaName: areaName ?? '' }),
-    body: location ? formatShortLocation(location) : '',
+    body: formatAlertBody(alert),
   };
+}
+
+/** Omits coordinates, because a shown notification is not updated when the address arrives. */
+export function formatNotificationText(alert: AlertContent): AlertText {
+  return formatAlertText(alert.location?.address ? alert : { ...alert, location: null });
 }
