@@ -104,12 +104,13 @@ export class FakeBleAdapter implements BleAdapter {
     const connection = this.connections.get(hardwareId);
     if (!connection?.isEstablished) return null;
     connection.listener = listener;
+    await this.waitForResponse(hardwareId, 'adopt');
     return this.createLink(this.getTag(hardwareId), connection);
   }
 
   async disconnectTag(hardwareId: string): Promise<void> {
-    this.connections.get(hardwareId)?.rejectConnect?.(new Error(`Connect to ${hardwareId} ended`));
-    this.connections.delete(hardwareId);
+    this.endConnection(hardwareId);
+    await this.waitForResponse(hardwareId, 'disconnect');
   }
 
   addTag(overrides: Parameters<typeof buildFakeTag>[0]): FakeTag {
@@ -143,7 +144,7 @@ export class FakeBleAdapter implements BleAdapter {
   /** Ends a link, or fails a connect, against the app's will. */
   dropLink(hardwareId: string): void {
     const connection = this.connections.get(hardwareId);
-    void this.disconnectTag(hardwareId);
+    this.endConnection(hardwareId);
     if (connection?.isEstablished) connection.listener?.onLinkLoss();
   }
 
@@ -181,6 +182,17 @@ export class FakeBleAdapter implements BleAdapter {
     }
   }
 
+  private endConnection(hardwareId: string): void {
+    this.connections.get(hardwareId)?.rejectConnect?.(new Error(`Connect to ${hardwareId} ended`));
+    this.connections.delete(hardwareId);
+  }
+
+  private waitForResponse(hardwareId: string, operation: string): Promise<void> {
+    return new Promise((resolve) => {
+      if (this.tags.get(hardwareId)?.neverSettlesOn !== operation) resolve();
+    });
+  }
+
   private isReachable(tag: FakeTag): boolean {
     return tag.isPoweredOn && tag.isInRange;
   }
@@ -197,7 +209,7 @@ export class FakeBleAdapter implements BleAdapter {
       getResult: () => Value,
     ): Promise<Value> => {
       tag.operations.push(operation);
-      await Promise.resolve();
+      await this.waitForResponse(tag.hardwareId, operation);
       const isLinkOpen = (): boolean => this.connections.get(tag.hardwareId) === connection;
       if (tag.dropsLinkOn === operation && isLinkOpen()) this.dropLink(tag.hardwareId);
       if (!isLinkOpen() || tag.rejectsOn === operation)

@@ -25,6 +25,8 @@ export interface FakeTag {
   dropsLinkOn: TagOperation | null;
   /** This operation rejects, each time, and the link stays. */
   rejectsOn: TagOperation | null;
+  /** The promise of this operation never settles. A disconnect still takes effect. */
+  neverSettlesOn: Exclude<TagOperation, 'connect'> | 'adopt' | 'disconnect' | null;
   /** The tag keeps this level after a link loss, as some clones do. */
   alertLevel: AlertLevel;
   /** Every operation that the app started, oldest first. */
@@ -44,6 +46,7 @@ export function buildFakeTag(overrides: Partial<FakeTag> & Pick<FakeTag, 'hardwa
     hasButton: true,
     dropsLinkOn: null,
     rejectsOn: null,
+    neverSettlesOn: null,
     alertLevel: 0,
     operations: [],
     ...overrides,

@@ -39,6 +39,12 @@ export async function seedTracker(phone: TestPhone, overrides: TrackerOverrides 
   return { tag, tracker };
 }
 
+export async function seedTrackers(phone: TestPhone, count: number, overrides?: TrackerOverrides) {
+  const seeds = [];
+  for (let index = 0; index < count; index += 1) seeds.push(await seedTracker(phone, overrides));
+  return seeds;
+}
+
 /** Stores a record at `HOME` as the tracker's last location. */
 export async function seedRecord(
   phone: TestPhone,

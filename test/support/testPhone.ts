@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { computeDistanceM, offsetPosition } from '../../src/utils/geo';
+import {
+  computeDistanceM,
+  METRES_PER_DEGREE,
+  offsetPosition,
+  type Position,
+} from '../../src/utils/geo';
 import { FakePhone } from '../fakes/FakePhone';
 import { openSqlJsConnection, type SqlJsConnection } from '../fakes/SqlJsConnection';
 
@@ -10,6 +15,15 @@ export type TestPhone = FakePhone<SqlJsConnection>;
 export const START_TIME_MS = Date.UTC(2027, 4, 12, 9);
 export const HOME = { lat: 52.1, lon: 1.1 };
 export const MILL_AVENUE = offsetPosition(HOME, { northM: 500 });
+
+export function getPositionNorth(northM: number) {
+  return offsetPosition(HOME, { northM });
+}
+
+/** Returns how far `position` is north of `HOME`, in whole metres. */
+export function getNorthM(position: Position) {
+  return Math.round((position.lat - HOME.lat) * METRES_PER_DEGREE);
+}
 
 /** Returns a phone at `HOME` with every permission granted and onboarding finished. */
 export async function createTestPhone(): Promise<TestPhone> {

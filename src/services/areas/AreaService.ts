@@ -1,4 +1,4 @@
-import { computeAreaState } from './areaState';
+import { initializeAreaStates } from './initializeAreaStates';
 import { MAX_AREAS_PER_TRACKER, MAX_RADIUS_M, MIN_RADIUS_M } from '../../constants/limits';
 import type { Area } from '../../db/schema';
 import { selectStatus } from '../../store/trackerStore';
@@ -77,16 +77,15 @@ export class AreaService {
     this.context.events.emitEvent('dataChanged', ['areas', 'alerts']);
   }
 
-  /** Sets an `unknown` state from the current fix, so that the first departure is not missed. */
+  /** Sets an `unknown` state from the current fix, if the tracker is in range. */
   private handleAreaSaved(areaId: string): void {
     const { events, repositories, trackerStore } = this.context;
     events.emitEvent('dataChanged', ['areas']);
     this.position.requestFix((fix) => {
       const area = repositories.areas.findArea(areaId);
-      if (!fix || !area?.enabled || area.lastState !== 'unknown') return;
+      if (!fix || !area) return;
       if (selectStatus(trackerStore.getState(), area.trackerId) === 'out_of_range') return;
-      repositories.areas.updateArea(areaId, { lastState: computeAreaState(area, fix) });
-      events.emitEvent('dataChanged', ['areas']);
+      initializeAreaStates(this.context, [area], fix);
     });
   }
 }

@@ -1,4 +1,5 @@
 import { ConnectBackoff } from './ConnectBackoff';
+import { GracePeriods } from './GracePeriods';
 import { MAX_LINK_COUNT, planLinks, type LinkCandidate } from './linkPlan';
 import { LinkPool } from './LinkPool';
 import type { BleLink, ConnectMode } from '../../adapters/BleAdapter';
@@ -6,14 +7,13 @@ import { SECOND_MS } from '../../constants/time';
 import type { Tracker } from '../../db/schema';
 import { isBluetoothReady } from '../../store/phoneStore';
 import { selectStatus } from '../../store/trackerStore';
-import type { Unsubscribe } from '../../utils/subscription';
-import type { LinkCloseReason } from '../runtime/EventBus';
+import type { LinkCloseReason, StatusChange } from '../runtime/EventBus';
 import type { ServiceContext } from '../runtime/ServiceContext';
 import type { Task } from '../runtime/TaskRunner';
 import type { TrackerCache } from '../trackers/TrackerCache';
 
-/** How long an unheard priority tracker keeps its slot after a link loss or a Bluetooth start. */
-const SLOT_GRACE_PERIOD_MS = 20 * SECOND_MS;
+/** How long one adoption may delay the other trackers. It can still complete afterwards. */
+const ADOPTION_TIMEOUT_MS = 10 * SECOND_MS;
 
 function hasLinkPriority({ separationMode }: Tracker): boolean {
   return separationMode === 'left_behind' || separationMode === 'out_of_range';
@@ -24,7 +24,7 @@ export class ConnectionManager {
   private readonly pool: LinkPool;
   private readonly backoff: ConnectBackoff;
   private readonly enqueueTask: (task: Task) => Promise<void>;
-  private readonly gracePeriods = new Map<string, Unsubscribe>();
+  private readonly gracePeriods: GracePeriods;
   private hasAdoptedLinks = false;
   private pairingHardwareId: string | null = null;
   private requestedTrackerId: string | null = null;
@@ -35,6 +35,7 @@ export class ConnectionManager {
   ) {
     this.enqueueTask = context.tasks.createSerialQueue('Link update');
     this.backoff = new ConnectBackoff(context.scheduler, () => this.queueUpdate());
+    this.gracePeriods = new GracePeriods(context.scheduler, () => this.queueUpdate());
     this.pool = new LinkPool(context, {
       onLinkClosed: (hardwareId, reason) => this.handleLinkClosed(hardwareId, reason),
       onSlotFreed: () => this.queueUpdate(),
@@ -52,10 +53,8 @@ export class ConnectionManager {
     events.addListener('trackerRemoved', ({ hardwareId }) =>
       this.pool.closeLink(hardwareId, 'released'),
     );
-    events.addListener('statusChanged', ({ trackerId, previousStatus }) => {
-      if (previousStatus === 'out_of_range') this.backoff.clearFailures(trackerId);
-      this.queueUpdate();
-    });
+    events.addListener('linkOpened', (trackerId) => this.backoff.recordLinkOpened(trackerId));
+    events.addListener('statusChanged', (change) => this.handleStatusChange(change));
   }
 
   getLink(trackerId: string): BleLink | undefined {
@@ -68,9 +67,6 @@ export class ConnectionManager {
     if (selectStatus(this.context.trackerStore.getState(), trackerId) !== 'nearby') return;
     this.requestedTrackerId = trackerId;
     this.backoff.clearFailures(trackerId);
-    if (this.pool.listHardwareIds().every((hardwareId) => this.pool.getLink(hardwareId))) {
-      await this.ensureFreeSlot();
-    }
     this.queueUpdate();
   }
 
@@ -79,6 +75,8 @@ export class ConnectionManager {
     this.pairingHardwareId = hardwareId;
     await this.pool.closeLink(hardwareId, 'released');
     await this.ensureFreeSlot();
+    const hasEnded = this.pairingHardwareId !== hardwareId;
+    if (hasEnded || !isBluetoothReady(this.context.phoneStore.getState())) return null;
     return this.pool.openLink(hardwareId, 'direct');
   }
 
@@ -88,14 +86,26 @@ export class ConnectionManager {
 
   /** Keeps the link to `hardwareId` if a tracker was stored for it, and closes it otherwise. */
   async endPairing(hardwareId: string): Promise<void> {
+    this.pairingHardwareId = null;
     const tracker = this.trackerCache.findByHardwareId(hardwareId);
     if (tracker && this.isTagConnected(hardwareId)) {
       this.context.events.emitEvent('linkOpened', tracker.id, false);
     } else {
       await this.pool.closeLink(hardwareId, 'released');
     }
-    this.pairingHardwareId = null;
     this.queueUpdate();
+  }
+
+  private handleStatusChange({ trackerId, status }: StatusChange): void {
+    // A tag that is heard just after its link dropped has not been absent.
+    const hasReturned = status === 'nearby' && !this.gracePeriods.isActive(trackerId);
+    if (hasReturned) this.backoff.clearFailures(trackerId);
+    this.clearRequest(trackerId);
+    this.queueUpdate();
+  }
+
+  private clearRequest(trackerId: string): void {
+    if (this.requestedTrackerId === trackerId) this.requestedTrackerId = null;
   }
 
   private handlePhoneState(): void {
@@ -111,26 +121,24 @@ export class ConnectionManager {
   private handleLinkClosed(hardwareId: string, reason: LinkCloseReason): void {
     const tracker = this.trackerCache.findByHardwareId(hardwareId);
     if (!tracker) return;
-    if (reason === 'lost') this.startGracePeriod(tracker.id);
+    if (reason === 'lost') {
+      this.backoff.recordLinkLost(tracker.id);
+      this.gracePeriods.startPeriod(tracker.id, { wasRinging: this.isRinging(tracker.id) });
+    }
     this.context.events.emitEvent('linkClosed', tracker.id, reason);
   }
 
-  private startGracePeriod(trackerId: string): void {
-    this.gracePeriods.get(trackerId)?.();
-    const cancelGracePeriod = this.context.scheduler.scheduleTask(SLOT_GRACE_PERIOD_MS, () => {
-      this.gracePeriods.delete(trackerId);
-      this.queueUpdate();
-    });
-    this.gracePeriods.set(trackerId, cancelGracePeriod);
+  private isRinging(trackerId: string): boolean {
+    return this.context.trackerStore.getState().ringingIds.includes(trackerId);
   }
 
   /** When all slots are occupied, closes the one whose loss matters least. */
   private async ensureFreeSlot(): Promise<void> {
-    const { ringingIds } = this.context.trackerStore.getState();
     const getReleaseCost = (hardwareId: string): number => {
       const tracker = this.trackerCache.findByHardwareId(hardwareId);
       if (!tracker || !this.isTagConnected(hardwareId)) return 0;
-      return hasLinkPriority(tracker) || ringingIds.includes(tracker.id) ? 2 : 1;
+      if (this.isRinging(tracker.id)) return 3;
+      return hasLinkPriority(tracker) ? 2 : 1;
     };
     const hardwareIds = this.pool.listHardwareIds();
     const [cheapestId] = hardwareIds.sort(
@@ -151,15 +159,16 @@ export class ConnectionManager {
   }
 
   private async adoptLinks(): Promise<void> {
-    const { events, tasks } = this.context;
+    const { events, scheduler, tasks } = this.context;
     this.hasAdoptedLinks = true;
     for (const { id, hardwareId } of this.trackerCache.listTrackers()) {
       this.backoff.clearFailures(id);
-      this.startGracePeriod(id);
+      this.gracePeriods.startPeriod(id, { wasRinging: false });
       if (this.pool.getSlotState(hardwareId) || !this.trackerCache.findById(id)) continue;
-      await tasks.runTask('Link adoption', async () => {
+      const adoption = tasks.runTask('Link adoption', async () => {
         if (await this.pool.adoptLink(hardwareId)) events.emitEvent('linkOpened', id, true);
       });
+      await scheduler.applyTimeout(adoption, ADOPTION_TIMEOUT_MS, undefined);
     }
   }
 
@@ -182,15 +191,22 @@ export class ConnectionManager {
     for (const { hardwareId, mode } of plan.connects.slice(0, freeSlotCount)) {
       void this.connectTracker(hardwareId, mode);
     }
+    // A request waits for connects in progress, because one that fails frees a slot.
+    const linkCount = fixedIds.filter((hardwareId) => this.isTagConnected(hardwareId)).length;
+    const hasRequest = !this.pairingHardwareId && candidates.some(({ isRequested }) => isRequested);
+    if (hasRequest && linkCount >= MAX_LINK_COUNT) void this.ensureFreeSlot();
   }
 
   private buildCandidate(tracker: Tracker): LinkCandidate {
     return {
       hardwareId: tracker.hardwareId,
       hasPendingConnect: this.pool.getSlotState(tracker.hardwareId) === 'pending',
-      hasPriority: hasLinkPriority(tracker) || tracker.isBackInRangeAlertOn,
+      hasPriority:
+        hasLinkPriority(tracker) ||
+        tracker.isBackInRangeAlertOn ||
+        this.gracePeriods.wasRinging(tracker.id),
       isHeard: selectStatus(this.context.trackerStore.getState(), tracker.id) === 'nearby',
-      isExpected: this.gracePeriods.has(tracker.id),
+      isExpected: this.gracePeriods.isActive(tracker.id),
       isRequested: this.requestedTrackerId === tracker.id,
       lastSeenAt: tracker.lastSeenAt ?? 0,
     };
@@ -201,12 +217,12 @@ export class ConnectionManager {
     const tracker = this.trackerCache.findByHardwareId(hardwareId);
     if (!tracker) return;
     try {
-      if (!(await this.pool.openLink(hardwareId, mode))) return;
-      if (this.requestedTrackerId === tracker.id) this.requestedTrackerId = null;
-      events.emitEvent('linkOpened', tracker.id, false);
+      const link = await this.pool.openLink(hardwareId, mode);
+      if (link === this.getLink(tracker.id)) events.emitEvent('linkOpened', tracker.id, false);
     } catch (error) {
       adapters.logger.logInfo(`Connect failed in mode ${mode}`, error);
       this.backoff.recordFailure(tracker.id);
+      this.clearRequest(tracker.id);
       this.queueUpdate();
     }
   }

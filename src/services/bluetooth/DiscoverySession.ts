@@ -46,6 +46,7 @@ export class DiscoverySession {
     this.isOrderLocked = false;
     this.store.setState(INITIAL_STATE);
 
+    const endMs = scheduler.getMonotonicMs() + SCAN_DURATION_S * SECOND_MS;
     const stopScan = (): void => subscriptions.forEach((unsubscribe) => unsubscribe());
     const subscriptions = [
       this.scans.requestScan('low_latency'),
@@ -54,7 +55,10 @@ export class DiscoverySession {
       ),
       events.addListener('scanFailed', () => this.store.setState({ hasScanFailed: true })),
       scheduler.scheduleRepeatingTask(SECOND_MS, () => {
-        const remainingSeconds = this.store.getState().remainingSeconds - 1;
+        const remainingSeconds = Math.max(
+          0,
+          Math.ceil((endMs - scheduler.getMonotonicMs()) / SECOND_MS),
+        );
         this.store.setState({ remainingSeconds, tags: this.listTags() });
         if (remainingSeconds === 0) stopScan();
       }),
@@ -68,6 +72,7 @@ export class DiscoverySession {
   }
 
   private recordAdvertisement({ hardwareId, name, rssiDbm }: Advertisement): void {
+    if (this.store.getState().hasScanFailed) this.store.setState({ hasScanFailed: false });
     // Some tags send their name in a separate packet.
     const previous = this.heardTags.get(hardwareId);
     this.heardTags.set(hardwareId, {

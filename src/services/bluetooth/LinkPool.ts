@@ -1,6 +1,10 @@
 import type { BleLink, ConnectMode, LinkListener } from '../../adapters/BleAdapter';
+import { SECOND_MS } from '../../constants/time';
 import type { LinkCloseReason } from '../runtime/EventBus';
 import type { ServiceContext } from '../runtime/ServiceContext';
+
+/** Bounds a write or a disconnect, either of which the platform may never settle. */
+export const OPERATION_TIMEOUT_MS = 5 * SECOND_MS;
 
 export type SlotState = ConnectMode | 'connected' | 'closing';
 
@@ -40,12 +44,10 @@ export class LinkPool {
 
   /** Resolves with null when `closeLink` cancelled the connect, and rejects when it failed. */
   openLink(hardwareId: string, mode: ConnectMode): Promise<BleLink | null> {
-    const { ble, logger } = this.context.adapters;
+    const { ble } = this.context.adapters;
     return this.fillSlot(hardwareId, mode, async (linkListener) => {
       const link = await ble.connectTag(hardwareId, mode, linkListener);
-      await link
-        .disableLinkLossAlert()
-        .catch((error: unknown) => logger.logInfo('Link Loss write failed', error));
+      await this.waitForOperation('Link Loss write', link.disableLinkLossAlert());
       return link;
     });
   }
@@ -64,14 +66,31 @@ export class LinkPool {
 
     const wasConnected = slot.state === 'connected';
     slot.state = 'closing';
-    slot.closePromise = this.context.tasks
-      .runTask('Disconnect', () => this.context.adapters.ble.disconnectTag(hardwareId))
-      .then(() => {
-        this.slots.delete(hardwareId);
-        this.listener.onSlotFreed();
-      });
+    slot.closePromise = this.disconnectTag(
+      hardwareId,
+      reason === 'released' ? slot.link : undefined,
+    ).then(() => {
+      this.slots.delete(hardwareId);
+      this.listener.onSlotFreed();
+    });
     if (wasConnected) this.listener.onLinkClosed(hardwareId, reason);
     return slot.closePromise;
+  }
+
+  /** Silences `liveLink` first, because some tags keep ringing after a disconnect. */
+  private async disconnectTag(hardwareId: string, liveLink: BleLink | undefined): Promise<void> {
+    if (liveLink?.hasImmediateAlert) {
+      await this.waitForOperation('Write of alert level 0', liveLink.writeAlertLevel(0));
+    }
+    await this.waitForOperation('Disconnect', this.context.adapters.ble.disconnectTag(hardwareId));
+  }
+
+  /** Resolves when `operation` settles or after `OPERATION_TIMEOUT_MS`, and logs a rejection. */
+  private waitForOperation(operationName: string, operation: Promise<void>): Promise<void> {
+    const { adapters, scheduler } = this.context;
+    return scheduler
+      .applyTimeout(operation, OPERATION_TIMEOUT_MS, undefined)
+      .catch((error: unknown) => adapters.logger.logInfo(`${operationName} failed`, error));
   }
 
   private async fillSlot(

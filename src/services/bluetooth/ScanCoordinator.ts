@@ -78,14 +78,18 @@ export class ScanCoordinator {
   private async startScan(mode: ScanMode, nowMs: number): Promise<void> {
     const { adapters, events, scheduler } = this.context;
     this.startLimiter.recordOperation(nowMs);
-    this.activeScan = { mode, restartAtMs: nowMs + RESTART_INTERVAL_MS };
+    const scan = { mode, restartAtMs: nowMs + RESTART_INTERVAL_MS };
+    this.activeScan = scan;
     this.scheduleUpdate(RESTART_INTERVAL_MS);
     await adapters.ble.startScan(mode, {
       onAdvertisement: (advertisement) => {
         scheduler.runDueTasks();
         events.emitEvent('advertisementReceived', advertisement);
       },
-      onError: (error) => this.handleScanError(error),
+      onError: (error) => {
+        // A late error of a stopped scan must not start a second scan beside the active one.
+        if (this.activeScan === scan) this.handleScanError(error);
+      },
     });
   }
 

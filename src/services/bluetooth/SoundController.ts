@@ -1,4 +1,5 @@
 import type { ConnectionManager } from './ConnectionManager';
+import { OPERATION_TIMEOUT_MS } from './LinkPool';
 import type { AlertLevel } from '../../adapters/BleAdapter';
 import { SECOND_MS } from '../../constants/time';
 import type { Result } from '../../utils/result';
@@ -50,6 +51,8 @@ export class SoundController {
     this.scheduledStops.get(trackerId)?.();
     this.setRinging(trackerId, false);
     if (await this.writeAlertLevel(trackerId, NO_ALERT)) return;
+    // A sound that started during the failed write has its own scheduled stop.
+    if (this.unsilencedIds.has(trackerId)) return;
     this.unsilencedIds.add(trackerId);
     if (this.connections.getLink(trackerId)) this.scheduleStop(trackerId, STOP_RETRY_DELAY_MS);
   }
@@ -59,8 +62,8 @@ export class SoundController {
     const link = this.connections.getLink(trackerId);
     if (!link) return false;
     try {
-      await link.writeAlertLevel(level);
-      return true;
+      const write = link.writeAlertLevel(level).then(() => true);
+      return await this.context.scheduler.applyTimeout(write, OPERATION_TIMEOUT_MS, false);
     } catch (error) {
       this.context.adapters.logger.logInfo(`Write of alert level ${level} failed`, error);
       return false;

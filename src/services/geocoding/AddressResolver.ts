@@ -30,7 +30,7 @@ export class AddressResolver {
   constructor(private readonly context: ServiceContext) {}
 
   subscribeToEvents(): void {
-    const { adapters, events } = this.context;
+    const { adapters, events, scheduler } = this.context;
     events.addListener('recordWritten', (record) => {
       this.newRecordIds.push(record.id);
       this.startNextLookup();
@@ -39,6 +39,7 @@ export class AddressResolver {
       if (appState === 'foreground') this.restartBacklog();
     });
     adapters.network.subscribeToConnectivity((isOnline) => {
+      scheduler.runDueTasks();
       if (isOnline) this.restartBacklog();
     });
   }

@@ -10,48 +10,62 @@ const SPEED_TOLERANCE_FACTOR = 2;
 
 export type FixVerdict = 'accepted' | 'stale' | 'inaccurate' | 'out_of_order' | 'unconfirmed_jump';
 
+export interface FixFilterState {
+  lastAccepted: Fix;
+  unconfirmedJump: Fix | null;
+  speedMPerMs: number;
+}
+
 /** Returns the part of the distance between two fixes that their accuracies cannot explain. */
-function computeCertainDistanceM(from: Fix, to: Fix): number {
+export function computeCertainDistanceM(from: Fix, to: Fix): number {
   return Math.max(0, computeDistanceM(from, to) - from.accuracyM - to.accuracyM);
+}
+
+function isOutOfOrder(state: FixFilterState, fix: Fix, nowMs: number): boolean {
+  const previous = state.unconfirmedJump ?? state.lastAccepted;
+  const wasClockSetBack = previous.timestampMs - nowMs > MAX_FIX_AGE_MS;
+  return fix.timestampMs <= previous.timestampMs && !wasClockSetBack;
+}
+
+/** Returns the earlier fix that `fix` continues from, or null when `fix` is a new jump. */
+function findOrigin(
+  { lastAccepted, unconfirmedJump, speedMPerMs }: FixFilterState,
+  fix: Fix,
+): Fix | null {
+  const confirmsJump =
+    unconfirmedJump !== null &&
+    computeDistanceM(unconfirmedJump, fix) < computeDistanceM(lastAccepted, fix);
+  if (confirmsJump) return unconfirmedJump;
+  const elapsedMs = Math.max(0, fix.timestampMs - lastAccepted.timestampMs);
+  const plausibleDistanceM = JUMP_DISTANCE_M + SPEED_TOLERANCE_FACTOR * speedMPerMs * elapsedMs;
+  return computeCertainDistanceM(lastAccepted, fix) <= plausibleDistanceM ? lastAccepted : null;
 }
 
 /** Decides which fixes describe the phone's position, and gives the reason for each rejection. */
 export class FixFilter {
-  private lastAccepted: Fix | null = null;
-  private unconfirmedJump: Fix | null = null;
-  private speedMPerMs = 0;
+  /** Null until a fix has been accepted. */
+  state: FixFilterState | null = null;
 
   evaluateFix(fix: Fix, nowMs: number): FixVerdict {
     if (Math.abs(nowMs - fix.timestampMs) > MAX_FIX_AGE_MS) return 'stale';
     if (!(fix.accuracyM > 0 && fix.accuracyM <= MAX_ACCURACY_M)) return 'inaccurate';
+    if (!this.state) return this.acceptFix(fix, 0);
+    if (isOutOfOrder(this.state, fix, nowMs)) return 'out_of_order';
 
-    const previous = this.unconfirmedJump ?? this.lastAccepted;
-    if (previous && fix.timestampMs <= previous.timestampMs) {
-      const wasClockSetBack = previous.timestampMs - nowMs > MAX_FIX_AGE_MS;
-      if (!wasClockSetBack) return 'out_of_order';
-    }
-    if (this.isUnconfirmedJump(fix)) {
-      this.unconfirmedJump = fix;
+    const origin = findOrigin(this.state, fix);
+    if (!origin) {
+      this.state = { ...this.state, unconfirmedJump: fix };
       return 'unconfirmed_jump';
     }
-
-    const elapsedMs = previous ? fix.timestampMs - previous.timestampMs : 0;
-    this.speedMPerMs =
-      previous && elapsedMs > 0 ? computeCertainDistanceM(previous, fix) / elapsedMs : 0;
-    this.lastAccepted = fix;
-    this.unconfirmedJump = null;
-    return 'accepted';
+    const elapsedMs = fix.timestampMs - origin.timestampMs;
+    return this.acceptFix(
+      fix,
+      elapsedMs > 0 ? computeCertainDistanceM(origin, fix) / elapsedMs : 0,
+    );
   }
 
-  private isUnconfirmedJump(fix: Fix): boolean {
-    const { lastAccepted, unconfirmedJump } = this;
-    if (!lastAccepted) return false;
-    const confirmsJump =
-      unconfirmedJump !== null &&
-      computeDistanceM(unconfirmedJump, fix) < computeDistanceM(lastAccepted, fix);
-    const elapsedMs = Math.max(0, fix.timestampMs - lastAccepted.timestampMs);
-    const plausibleDistanceM =
-      JUMP_DISTANCE_M + SPEED_TOLERANCE_FACTOR * this.speedMPerMs * elapsedMs;
-    return !confirmsJump && computeCertainDistanceM(lastAccepted, fix) > plausibleDistanceM;
+  private acceptFix(fix: Fix, speedMPerMs: number): FixVerdict {
+    this.state = { lastAccepted: fix, unconfirmedJump: null, speedMPerMs };
+    return 'accepted';
   }
 }

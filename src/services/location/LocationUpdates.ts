@@ -1,6 +1,8 @@
+import { clearFilterState } from './filterStateStorage';
 import type { PositionService } from './PositionService';
 import type { UpdateProfile, UpdateScope } from '../../adapters/LocationProvider';
 import { HOUR_MS, SECOND_MS } from '../../constants/time';
+import type { Unsubscribe } from '../../utils/subscription';
 import { RateLimiter } from '../runtime/RateLimiter';
 import type { ServiceContext } from '../runtime/ServiceContext';
 import type { Task } from '../runtime/TaskRunner';
@@ -8,6 +10,7 @@ import type { TrackerCache } from '../trackers/TrackerCache';
 
 const BURST_DURATION_MS = 90 * SECOND_MS;
 const MAX_BURSTS_PER_HOUR = 8;
+const RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /** Runs the one location subscription while a tracker is paired, and bounded high-accuracy bursts. */
 export class LocationUpdates {
@@ -16,6 +19,7 @@ export class LocationUpdates {
   private readonly burstLimiter = new RateLimiter(MAX_BURSTS_PER_HOUR, HOUR_MS);
   private readonly enqueueTask: (task: Task) => Promise<void>;
   private isBurstActive = false;
+  private cancelRetry?: Unsubscribe;
 
   constructor(
     private readonly context: ServiceContext,
@@ -30,9 +34,15 @@ export class LocationUpdates {
     events.addListener('phoneStateChanged', () => this.queueUpdate());
     events.addListener('trackerAdded', () => this.queueUpdate());
     events.addListener('trackerRemoved', () => this.queueUpdate());
-    // Android restores a task without its foreground service, so each resume starts it again.
-    events.addListener('appStateChanged', (appState) => {
-      if (appState === 'foreground') this.activeScopes.delete('balanced');
+    events.addListener('appStateChanged', async (appState) => {
+      if (appState !== 'foreground') return;
+      // Android restores a task without its foreground service, so each resume starts it again.
+      this.activeScopes.delete('balanced');
+      await clearFilterState(this.context);
+    });
+    // A fix that arrives after the subscription has stopped is followed by no other.
+    events.addListener('fixAccepted', () => {
+      if (this.getRequiredScope() === null) this.position.markInterrupted();
     });
   }
 
@@ -60,13 +70,28 @@ export class LocationUpdates {
 
   private queueUpdate(): void {
     void this.enqueueTask(async () => {
-      const scope = this.getRequiredScope();
-      if (scope === null) this.position.markInterrupted();
-      // A headless run is fed by the restored subscription, and ends before a burst would.
-      const isHeadless = this.context.phoneStore.getState().appState === 'headless';
-      if (!isHeadless) await this.applyScope('balanced', scope);
-      await this.applyScope('burst', this.isBurstActive && !isHeadless ? scope : null);
+      const { phoneStore, scheduler } = this.context;
+      this.cancelRetry?.();
+      try {
+        await this.updateSubscriptions();
+      } catch (error) {
+        // Android refuses every start in the background, so there the next resume retries.
+        if (phoneStore.getState().appState === 'foreground') {
+          this.cancelRetry = scheduler.scheduleTask(RETRY_DELAY_MS, () => this.queueUpdate());
+        }
+        throw error;
+      }
     });
+  }
+
+  private async updateSubscriptions(): Promise<void> {
+    const scope = this.getRequiredScope();
+    if (scope === null) this.position.markInterrupted();
+    // A headless run is fed by the restored subscription, and ends before a burst would.
+    const isHeadless = this.context.phoneStore.getState().appState === 'headless';
+    const hasTrackers = this.trackerCache.listTrackers().length > 0;
+    if (!isHeadless || !hasTrackers) await this.applyScope('balanced', scope);
+    await this.applyScope('burst', this.isBurstActive && !isHeadless ? scope : null);
   }
 
   private async applyScope(profile: UpdateProfile, scope: UpdateScope | null): Promise<void> {

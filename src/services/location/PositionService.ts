@@ -1,7 +1,7 @@
-import { FixFilter } from './FixFilter';
+import { loadFilterState, saveFilterState } from './filterStateStorage';
+import { computeCertainDistanceM, FixFilter, MAX_FIX_AGE_MS } from './FixFilter';
 import type { Fix } from '../../adapters/LocationProvider';
 import { SECOND_MS } from '../../constants/time';
-import { computeDistanceM } from '../../utils/geo';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
 /** Two update intervals. */
@@ -15,7 +15,9 @@ export class PositionService {
   private readonly filter = new FixFilter();
   private readonly waitingCallbacks = new Set<FixCallback>();
   private lastFix: Fix | null = null;
-  /** A later, rejected fix suggests that the phone has left `lastFix`. */
+  /** The first rejected fix that is newer than `lastFix`. */
+  private firstRejectedFix: Fix | null = null;
+  /** Later, rejected fixes suggest that the phone may have left `lastFix`. */
   private isContradicted = false;
   /** Updates have stopped since `lastFix`, so silence does not mean that the phone is stationary. */
   private isInterrupted = false;
@@ -26,18 +28,24 @@ export class PositionService {
     const { adapters, events, scheduler } = this.context;
     scheduler.runDueTasks();
     const verdict = this.filter.evaluateFix(fix, adapters.clock.getNowMs());
-    if (verdict === 'inaccurate' || verdict === 'unconfirmed_jump') {
-      this.isContradicted =
-        this.lastFix !== null &&
-        computeDistanceM(this.lastFix, fix) > Math.max(0, fix.accuracyM) + this.lastFix.accuracyM;
-    }
-    if (verdict !== 'accepted') return;
+    if (verdict !== 'accepted') return this.handleRejectedFix(fix);
 
     this.lastFix = fix;
+    this.firstRejectedFix = null;
     this.isContradicted = false;
     this.isInterrupted = false;
-    for (const callback of [...this.waitingCallbacks]) callback(fix);
+    if (this.getFreshFix()) [...this.waitingCallbacks].forEach((callback) => callback(fix));
     events.emitEvent('fixAccepted', fix);
+  }
+
+  /** Continues outlier detection from where the previous runtime ended. */
+  async restoreFilter(): Promise<void> {
+    const savedState = await loadFilterState(this.context);
+    this.filter.state ??= savedState;
+  }
+
+  async saveFilter(): Promise<void> {
+    if (this.filter.state) await saveFilterState(this.context, this.filter.state);
   }
 
   markInterrupted(): void {
@@ -45,15 +53,18 @@ export class PositionService {
   }
 
   getFreshFix(): Fix | null {
-    if (!this.lastFix || this.isContradicted) return null;
-    const ageMs = Math.abs(this.context.adapters.clock.getNowMs() - this.lastFix.timestampMs);
-    return ageMs <= FRESH_FIX_AGE_MS ? this.lastFix : null;
+    const { adapters, phoneStore } = this.context;
+    if (!this.lastFix || this.isContradicted || this.isInterrupted) return null;
+    // A headless run ends before another fix could arrive.
+    const isHeadless = phoneStore.getState().appState === 'headless';
+    const ageMs = Math.abs(adapters.clock.getNowMs() - this.lastFix.timestampMs);
+    return ageMs <= (isHeadless ? MAX_FIX_AGE_MS : FRESH_FIX_AGE_MS) ? this.lastFix : null;
   }
 
   /**
    * Calls `callback` with the current position: synchronously with a fresh fix, or else with the
-   * next one. A stationary phone may deliver none, so after `FIX_TIMEOUT_MS` the last fix is used
-   * if updates have run since, and null otherwise.
+   * next fresh one. A stationary phone may deliver none, so after `FIX_TIMEOUT_MS` the last fix is
+   * used if updates have run since, and null otherwise.
    */
   requestFix(callback: FixCallback): void {
     const { scheduler, tasks } = this.context;
@@ -71,6 +82,15 @@ export class PositionService {
     this.waitingCallbacks.add(settleRequest);
     if (this.waitingCallbacks.size === 1)
       void tasks.runTask('Single fix request', () => this.fetchSingleFix());
+  }
+
+  /** A distant fix contradicts `lastFix`, and so does a long series of unusable ones. */
+  private handleRejectedFix(fix: Fix): void {
+    if (!this.lastFix || fix.accuracyM <= 0 || fix.timestampMs <= this.lastFix.timestampMs) return;
+    this.firstRejectedFix ??= fix;
+    this.isContradicted ||=
+      computeCertainDistanceM(this.lastFix, fix) > 0 ||
+      fix.timestampMs - this.firstRejectedFix.timestampMs > MAX_FIX_AGE_MS;
   }
 
   private async fetchSingleFix(): Promise<void> {

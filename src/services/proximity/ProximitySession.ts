@@ -8,6 +8,7 @@ import { SECOND_MS } from '../../constants/time';
 import type { Unsubscribe } from '../../utils/subscription';
 import type { DistanceUnits } from '../../utils/units';
 import type { ConnectionManager } from '../bluetooth/ConnectionManager';
+import { OPERATION_TIMEOUT_MS } from '../bluetooth/LinkPool';
 import type { ScanCoordinator } from '../bluetooth/ScanCoordinator';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
@@ -78,7 +79,8 @@ export class ProximitySession {
     if (!isForeground || !link || this.isReadInProgress) return;
     this.isReadInProgress = true;
     try {
-      this.addReading(await link.readRssiDbm());
+      const { scheduler } = this.context;
+      this.addReading(await scheduler.applyTimeout(link.readRssiDbm(), OPERATION_TIMEOUT_MS, null));
     } catch (error) {
       this.context.adapters.logger.logInfo('RSSI read failed', error);
     } finally {

@@ -4,6 +4,8 @@ import { computeMean } from '../../utils/math';
 
 const TREND_WINDOW_MS = 3 * SECOND_MS;
 const TREND_THRESHOLD_DB = 3;
+/** Two means that differ by exactly 3 dB can subtract to 2.999… in floating point. */
+const ROUNDING_TOLERANCE_DB = 1e-9;
 
 export type SignalTrend = 'warmer' | 'colder' | 'steady';
 
@@ -24,6 +26,7 @@ export function classifySignalTrend(readings: SignalReading[], nowMs: number): S
   const currentDbm = computeWindowMeanDbm(readings, nowMs, TREND_WINDOW_MS);
   const previousDbm = computeWindowMeanDbm(readings, nowMs - TREND_WINDOW_MS, TREND_WINDOW_MS);
   if (currentDbm === null || previousDbm === null) return 'steady';
-  if (currentDbm - previousDbm >= TREND_THRESHOLD_DB) return 'warmer';
-  return currentDbm - previousDbm <= -TREND_THRESHOLD_DB ? 'colder' : 'steady';
+  const changeDb = currentDbm - previousDbm;
+  if (Math.abs(changeDb) < TREND_THRESHOLD_DB - ROUNDING_TOLERANCE_DB) return 'steady';
+  return changeDb > 0 ? 'warmer' : 'colder';
 }

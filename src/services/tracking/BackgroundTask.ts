@@ -19,10 +19,25 @@ export class BackgroundTask {
 
   /** Resolves when the work is complete, because a headless runtime ends soon afterwards. */
   async processFixes(fixes: Fix[]): Promise<void> {
+    const { phoneStore, scheduler } = this.context;
+    scheduler.runDueTasks();
+    if (phoneStore.getState().appState === 'headless') await this.processHeadlessRun(fixes);
+    else this.receiveFixes(fixes);
+    await this.alerts.waitForNotifications();
+  }
+
+  private async processHeadlessRun(fixes: Fix[]): Promise<void> {
+    const { repositories, tasks } = this.context;
+    if (repositories.trackers.listTrackers().length === 0) return;
+    await tasks.runTask('Fix filter restore', () => this.position.restoreFilter());
+    this.receiveFixes(fixes);
+    await tasks.runTask('Fix filter save', () => this.position.saveFilter());
+    await this.scanBriefly();
+  }
+
+  private receiveFixes(fixes: Fix[]): void {
     const orderedFixes = [...fixes].sort((first, second) => first.timestampMs - second.timestampMs);
     for (const fix of orderedFixes) this.position.receiveFix(fix);
-    if (this.context.phoneStore.getState().appState === 'headless') await this.scanBriefly();
-    await this.alerts.waitForNotifications();
   }
 
   private async scanBriefly(): Promise<void> {

@@ -1,10 +1,10 @@
-import { hasMoved, isTrackedUntil, RECORD_PERIOD_MS } from './recordPolicy';
+import { getRemainingPeriodMs, hasMoved, isTrackedUntil, RECORD_PERIOD_MS } from './recordPolicy';
 import type { RecordWriter } from './RecordWriter';
 import type { Fix } from '../../adapters/LocationProvider';
 import { MINUTE_MS } from '../../constants/time';
 import type { LocationRecord } from '../../db/schema';
-import { clampNumber } from '../../utils/math';
 import { CrossingDetector } from '../areas/CrossingDetector';
+import { initializeAreaStates } from '../areas/initializeAreaStates';
 import { MAX_FIX_AGE_MS } from '../location/FixFilter';
 import type { LocationUpdates } from '../location/LocationUpdates';
 import type { PositionService } from '../location/PositionService';
@@ -49,8 +49,12 @@ export class LocationRecorder {
       if (contact) this.locateContact(contact);
     });
     events.addListener('fixAccepted', (fix) =>
-      this.forEachConnected((contact) => this.handleSighting(contact, fix)),
+      this.forEachConnected((contact) => {
+        // A fix that was too old to settle the request may predate the contact.
+        if (!contact.isAwaitingFix) this.handleSighting(contact, fix);
+      }),
     );
+    events.addListener('recordsExpired', () => this.replaceExpiredRecords());
     scheduler.scheduleRepeatingTask(OVERDUE_CHECK_INTERVAL_MS, () => {
       if (this.position.getFreshFix()) return;
       this.forEachConnected((contact) => {
@@ -63,6 +67,15 @@ export class LocationRecorder {
     for (const contact of this.contacts.values()) {
       if (contact.isConnected)
         void this.context.tasks.runTask('Record check', () => callback(contact));
+    }
+  }
+
+  /** A tracker that has not moved for the whole retention period has lost its only record. */
+  private replaceExpiredRecords(): void {
+    for (const contact of this.contacts.values()) {
+      if (this.context.repositories.records.findNewestRecord(contact.trackerId)) continue;
+      contact.checkDueAtMs = 0;
+      if (contact.isConnected) this.locateContact(contact);
     }
   }
 
@@ -79,13 +92,14 @@ export class LocationRecorder {
   private startContact(trackerId: string, isResumed: boolean): Contact {
     const { adapters, repositories, scheduler } = this.context;
     const lastRecord = isResumed ? repositories.records.findNewestRecord(trackerId) : undefined;
-    const remainingPeriodMs =
-      (lastRecord?.confirmedAt ?? 0) + RECORD_PERIOD_MS - adapters.clock.getNowMs();
+    const remainingPeriodMs = lastRecord
+      ? getRemainingPeriodMs(lastRecord, adapters.clock.getNowMs())
+      : 0;
     const startedAtMs = scheduler.getMonotonicMs();
     const contact: Contact = {
       trackerId,
       startedAtMs,
-      checkDueAtMs: startedAtMs + clampNumber(remainingPeriodMs, 0, RECORD_PERIOD_MS),
+      checkDueAtMs: startedAtMs + remainingPeriodMs,
       isConnected: false,
       needsConnectRecord: !lastRecord || lastRecord.source === 'disconnect',
       isAwaitingFix: false,
@@ -128,19 +142,18 @@ export class LocationRecorder {
 
     if (contact.needsConnectRecord) {
       this.writeRecord(contact, 'connect', fix);
-    } else if (isNewFix && this.detectCrossing(contact, fix)) {
+    } else if (isNewFix && this.checkAreas(contact, fix)) {
       this.writeRecord(contact, 'periodic', fix);
     } else if (scheduler.getMonotonicMs() >= contact.checkDueAtMs) {
       this.runPeriodicCheck(contact, fix);
     }
   }
 
-  /** Returns whether `fix` confirms an area crossing. */
-  private detectCrossing({ trackerId, crossings }: Contact, fix: Fix): boolean {
-    const progress = crossings.evaluateFix(
-      this.context.repositories.areas.listAreas(trackerId),
-      fix,
-    );
+  /** Compares `fix` with the tracker's areas, and returns whether it confirms a crossing. */
+  private checkAreas({ trackerId, crossings }: Contact, fix: Fix): boolean {
+    const areas = this.context.repositories.areas.listAreas(trackerId);
+    initializeAreaStates(this.context, areas, fix);
+    const progress = crossings.evaluateFix(areas, fix);
     if (progress === 'suspected') this.locationUpdates.requestBurst();
     return progress === 'confirmed';
   }
@@ -153,7 +166,9 @@ export class LocationRecorder {
     // After a time without run time, an old fix does not show that the phone stayed where it was.
     const nowMs = adapters.clock.getNowMs();
     if (nowMs - fix.timestampMs > MAX_FIX_AGE_MS && !isTrackedUntil(lastRecord, nowMs)) return;
-    repositories.records.updateRecord(lastRecord.id, { confirmedAt: nowMs });
+    // `nowMs` precedes `recordedAt` when the clock was set back.
+    const confirmedAt = Math.max(nowMs, lastRecord.recordedAt);
+    repositories.records.updateRecord(lastRecord.id, { confirmedAt });
     contact.checkDueAtMs = scheduler.getMonotonicMs() + RECORD_PERIOD_MS;
     events.emitEvent('dataChanged', ['trackers', 'records']);
   }

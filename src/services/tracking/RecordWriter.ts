@@ -1,13 +1,14 @@
 import { storeRecord } from './storeRecord';
 import type { Fix } from '../../adapters/LocationProvider';
-import { SECOND_MS } from '../../constants/time';
+import { HOUR_MS, SECOND_MS } from '../../constants/time';
 import type { LocationRecord } from '../../db/schema';
 import type { Unsubscribe } from '../../utils/subscription';
 import type { AlertService } from '../alerts/AlertService';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
 const RETRY_DELAY_MS = 10 * SECOND_MS;
-const MAX_ATTEMPT_COUNT = 10;
+/** Bounds the time for which a record that can never be written holds back later ones. */
+const RETRY_DURATION_MS = HOUR_MS;
 
 interface RecordDraft extends Pick<LocationRecord, 'trackerId' | 'source' | 'recordedAt'> {
   fix: Fix;
@@ -15,7 +16,7 @@ interface RecordDraft extends Pick<LocationRecord, 'trackerId' | 'source' | 'rec
 
 /** Commits a record with its area checks in one transaction, and retries failed writes in order. */
 export class RecordWriter {
-  private queue: { draft: RecordDraft; attemptCount: number }[] = [];
+  private queue: { draft: RecordDraft; expiresAtMs: number }[] = [];
   private cancelRetry?: Unsubscribe;
 
   constructor(
@@ -24,7 +25,8 @@ export class RecordWriter {
   ) {}
 
   writeRecord(draft: RecordDraft): void {
-    this.queue.push({ draft, attemptCount: 0 });
+    const expiresAtMs = this.context.scheduler.getMonotonicMs() + RETRY_DURATION_MS;
+    this.queue.push({ draft, expiresAtMs });
     this.flushQueue();
   }
 
@@ -41,9 +43,8 @@ export class RecordWriter {
       try {
         this.commitRecord(entry.draft);
       } catch (error) {
-        entry.attemptCount += 1;
-        adapters.logger.logError(`Record write failed on attempt ${entry.attemptCount}`, error);
-        if (entry.attemptCount < MAX_ATTEMPT_COUNT) this.queue.push(entry);
+        adapters.logger.logError('Record write failed', error);
+        if (scheduler.getMonotonicMs() < entry.expiresAtMs) this.queue.push(entry);
       }
     }
     this.cancelRetry?.();

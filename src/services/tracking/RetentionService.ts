@@ -41,16 +41,22 @@ export class RetentionService {
 
   /** Returns the number of deleted rows. */
   private deleteBatch(): number {
-    const { alerts, records, settings } = this.context.repositories;
+    const { alerts, records, settings, trackers, runTransaction } = this.context.repositories;
     const cutoffMs = this.getCutoffMs(settings.getSettings().retentionDays);
     const alertCount = alerts.deleteAlertsBefore(cutoffMs, BATCH_SIZE);
-    return alertCount > 0 ? alertCount : records.deleteRecordsBefore(cutoffMs, BATCH_SIZE);
+    if (alertCount > 0) return alertCount;
+    return runTransaction(() => {
+      const recordCount = records.deleteRecordsBefore(cutoffMs, BATCH_SIZE);
+      for (const { id, lastLocationId } of trackers.listTrackers()) {
+        if (lastLocationId === null) trackers.refreshLastLocation(id);
+      }
+      return recordCount;
+    });
   }
 
   private finishCleanup(): void {
-    const { events, repositories } = this.context;
-    for (const { id } of repositories.trackers.listTrackers())
-      repositories.trackers.refreshLastLocation(id);
+    const { events } = this.context;
     events.emitEvent('dataChanged', ['trackers', 'records', 'alerts']);
+    events.emitEvent('recordsExpired');
   }
 }

@@ -17,6 +17,15 @@ export function hasMoved(origin: Position, fix: Fix): boolean {
   return computeDistanceM(origin, fix) > thresholdM;
 }
 
+/** Returns the time until the periodic check after `record`, or 0 if the clock was set back. */
+export function getRemainingPeriodMs(
+  record: Pick<LocationRecord, 'confirmedAt'>,
+  nowMs: number,
+): number {
+  const elapsedMs = nowMs - record.confirmedAt;
+  return elapsedMs < 0 ? 0 : Math.max(0, RECORD_PERIOD_MS - elapsedMs);
+}
+
 /** Returns whether tracking ran without a break from `record` until `atMs`. */
 export function isTrackedUntil(record: Pick<LocationRecord, 'confirmedAt'>, atMs: number): boolean {
   return atMs - record.confirmedAt <= MAX_UNCONFIRMED_MS;
