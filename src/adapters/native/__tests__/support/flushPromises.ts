@@ -1,0 +1,3 @@
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
