@@ -10,11 +10,8 @@ interface Timer {
   callback: () => void;
 }
 
-/** Uses a promise chain, because a transpiled `await` loop is several times slower. */
-export function flushMicrotasks(): Promise<void> {
-  let chain = Promise.resolve();
-  for (let index = 0; index < MICROTASK_FLUSH_COUNT; index += 1) chain = chain.then();
-  return chain;
+export async function flushMicrotasks(): Promise<void> {
+  for (let index = 0; index < MICROTASK_FLUSH_COUNT; index += 1) await Promise.resolve();
 }
 
 /** A clock that moves only in `advanceTime`. It also drives the other fakes. */

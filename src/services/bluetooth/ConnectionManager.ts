@@ -50,9 +50,7 @@ export class ConnectionManager {
     const { events } = this.context;
     events.addListener('phoneStateChanged', () => this.handlePhoneState());
     events.addListener('trackerAlertsChanged', () => this.queueUpdate());
-    events.addListener('trackerRemoved', ({ hardwareId }) =>
-      this.pool.closeLink(hardwareId, 'released'),
-    );
+    events.addListener('trackerRemoved', ({ hardwareId }) => this.releaseTag(hardwareId));
     events.addListener('linkOpened', (trackerId) => this.backoff.recordLinkOpened(trackerId));
     events.addListener('statusChanged', (change) => this.handleStatusChange(change));
   }
@@ -72,12 +70,14 @@ export class ConnectionManager {
 
   /** Connects an unpaired tag. The caller must call `endPairing` afterwards, whatever the result. */
   async beginPairing(hardwareId: string): Promise<BleLink | null> {
+    if (!isBluetoothReady(this.context.phoneStore.getState())) return null;
     this.pairingHardwareId = hardwareId;
+    // Links that the system kept count toward the limit only after the queued adoption.
+    await this.enqueueTask(() => undefined);
     await this.pool.closeLink(hardwareId, 'released');
     await this.ensureFreeSlot();
     const hasEnded = this.pairingHardwareId !== hardwareId;
-    if (hasEnded || !isBluetoothReady(this.context.phoneStore.getState())) return null;
-    return this.pool.openLink(hardwareId, 'direct');
+    return hasEnded ? null : this.pool.openLink(hardwareId, 'direct');
   }
 
   isTagConnected(hardwareId: string): boolean {
@@ -94,6 +94,14 @@ export class ConnectionManager {
       await this.pool.closeLink(hardwareId, 'released');
     }
     this.queueUpdate();
+  }
+
+  /** A tag without a slot can still have a link that the system kept from an earlier run. */
+  private async releaseTag(hardwareId: string): Promise<void> {
+    const { adapters, phoneStore } = this.context;
+    if (this.pool.getSlotState(hardwareId)) return this.pool.closeLink(hardwareId, 'released');
+    if (phoneStore.getState().permissions.bluetooth !== 'granted') return;
+    await adapters.ble.disconnectTag(hardwareId);
   }
 
   private handleStatusChange({ trackerId, status }: StatusChange): void {

@@ -3,7 +3,7 @@ import { SECOND_MS } from '../../constants/time';
 import type { LinkCloseReason } from '../runtime/EventBus';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
-/** Bounds a write or a disconnect, either of which the platform may never settle. */
+/** Bounds a read, a write or a disconnect, which the platform may never settle. */
 export const OPERATION_TIMEOUT_MS = 5 * SECOND_MS;
 
 export type SlotState = ConnectMode | 'connected' | 'closing';

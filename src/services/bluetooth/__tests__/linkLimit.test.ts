@@ -2,6 +2,7 @@ import { seedTracker, seedTrackers } from '../../../../test/support/seedData';
 import { createTestPhone, getPositionNorth } from '../../../../test/support/testPhone';
 import { getStatus, startServices, summarizeRecords } from '../../../../test/support/testServices';
 import { MINUTE_MS } from '../../../constants/time';
+import { createServices } from '../../createServices';
 
 async function startWithTrackers(count: number) {
   const phone = await createTestPhone();
@@ -93,6 +94,38 @@ describe('slot assignment', () => {
     await phone.clock.advanceTime(10_000);
 
     expect(seeds[0].tag.alertLevel).toBe(0);
+  });
+});
+
+describe('before the links that the system kept are adopted', () => {
+  async function restartWithFiveLinks() {
+    const { phone, seeds } = await startWithTrackers(5);
+    phone.terminateApp({ keepsLinks: true });
+    return { phone, seeds, services: await createServices(phone) };
+  }
+
+  it('a removal still disconnects the tag', async () => {
+    const { phone, seeds, services } = await restartWithFiveLinks();
+
+    await services.trackers.removeTracker(seeds[4].tracker.id);
+    await phone.clock.advanceTime(0);
+
+    expect(phone.ble.isConnected(seeds[4].tag.hardwareId)).toBe(false);
+  });
+
+  it('a pairing still stays within the link limit', async () => {
+    const { phone, services } = await restartWithFiveLinks();
+    phone.ble.addTag({ hardwareId: 'unpaired' });
+
+    const pairing = services.pairing.pairTracker('unpaired', {
+      name: 'Bag',
+      avatarPreset: 'keys',
+      photo: null,
+    });
+    await phone.clock.advanceTime(1000);
+
+    expect(await pairing).toMatchObject({ ok: true });
+    expect(phone.ble.peakLinkCount).toBe(5);
   });
 });
 

@@ -60,9 +60,11 @@ it('starts the subscription again on resume', async () => {
 it('retries a start that failed in the foreground', async () => {
   const phone = await createTestPhone();
   await seedTracker(phone);
-  jest.spyOn(phone.location, 'startUpdates').mockRejectedValueOnce(new Error('Service is busy'));
+  const startUpdates = jest.spyOn(phone.location, 'startUpdates');
+  startUpdates.mockRejectedValue(new Error('Service is busy'));
   await startServices(phone);
 
+  startUpdates.mockRestore();
   await phone.clock.advanceTime(30_000);
 
   expect(listSubscriptions(phone)).toEqual(['balanced background']);
