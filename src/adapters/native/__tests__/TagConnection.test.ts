@@ -108,6 +108,14 @@ describe('disconnectTag', () => {
     expect(bleModule.isConnected).toBe(false);
   });
 
+  it('closes a restored link that was never adopted', async () => {
+    bleModule.isConnected = true;
+
+    await createBleAdapter().disconnectTag(HARDWARE_ID);
+
+    expect(bleModule.isConnected).toBe(false);
+  });
+
   it('makes a pending connect reject', async () => {
     const { adapter, onRejection } = startPendingConnect();
     await flushPromises();

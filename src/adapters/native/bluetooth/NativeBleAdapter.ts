@@ -1,5 +1,6 @@
 import { BleManager, ScanMode as AndroidScanMode, type State } from 'react-native-ble-plx';
 
+import { cancelConnection } from './cancelConnection';
 import { ADVERTISED_SERVICE_UUIDS } from './gattUuids';
 import { trimTagText } from './gattValues';
 import { TagConnection } from './TagConnection';
@@ -79,8 +80,10 @@ export class NativeBleAdapter implements BleAdapter {
     return isConnected ? connection.openLink('existing') : null;
   }
 
-  async disconnectTag(hardwareId: string): Promise<void> {
-    await this.connections.get(hardwareId)?.closeLink();
+  disconnectTag(hardwareId: string): Promise<void> {
+    // A restored link has no connection until it is adopted.
+    const connection = this.connections.get(hardwareId);
+    return connection ? connection.closeLink() : cancelConnection(this.getManager(), hardwareId);
   }
 
   private createConnection(hardwareId: string, listener: LinkListener): TagConnection {

@@ -6,6 +6,7 @@ import {
   type Subscription,
 } from 'react-native-ble-plx';
 
+import { cancelConnection } from './cancelConnection';
 import { NativeBleLink } from './NativeBleLink';
 import { SECOND_MS } from '../../../constants/time';
 import type { BleLink, ConnectMode, LinkListener } from '../../BleAdapter';
@@ -57,15 +58,7 @@ export class TagConnection {
 
   async closeLink(): Promise<void> {
     this.markClosed('The connect was cancelled');
-    // On Android the library makes this call before each connect. Repeating it here keeps the
-    // cancellation from overtaking a connect that has just been requested.
-    await this.manager.isDeviceConnected(this.hardwareId);
-    try {
-      await this.manager.cancelDeviceConnection(this.hardwareId);
-    } catch (error) {
-      // iOS rejects after it has cancelled a pending connect, and Android when there is no link.
-      if (await this.manager.isDeviceConnected(this.hardwareId)) throw error;
-    }
+    await cancelConnection(this.manager, this.hardwareId);
   }
 
   /** Rejects as soon as the connection closes, because the native call may then never settle. */
