@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { parseScenarioName, type ScenarioName } from './sample/scenarios';
@@ -13,7 +14,8 @@ declare global {
 }
 
 // sql.js and MapLibre do not bundle for a phone, so each platform loads only its own host.
-const hostModule = import('./browser/browserHost');
+const hostModule =
+  Platform.OS === 'web' ? import('./browser/browserHost') : import('./phone/phoneHost');
 
 const runStore = createStore<{ simulator?: Simulator; runCount: number }>(() => ({ runCount: 0 }));
 
