@@ -28,6 +28,8 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      // Global lookups are slow inside Jest's sandbox, and the query builder makes many.
+      sandboxInjectedGlobals: ['Array', 'Math', 'Object', 'Promise'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/src/adapters/native/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsole.ts'],

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { Platform, ReactNativeVersion } from 'react-native';
+import { Dimensions, Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -20,3 +20,5 @@ jest.requireMock('react-native/Libraries/Components/View/ViewNativeComponent').C
 // The mock reports version 1000, for which React Navigation would call a deprecated API.
 const { major, minor, patch } = ReactNativeVersion;
 Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });

@@ -35,6 +35,12 @@ export async function renderApp(phone: TestPhone) {
   await advanceTime(phone, CONNECT_DURATION_MS);
 }
 
+export async function relaunchApp(phone: TestPhone) {
+  screen.unmount();
+  phone.terminateApp();
+  await renderApp(phone);
+}
+
 /** Launches the app on a new phone that has one paired tracker, "Keys". */
 export async function renderWithTracker(overrides?: TrackerOverrides) {
   const phone = await createTestPhone();

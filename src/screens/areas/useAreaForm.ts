@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Area } from '../../db/schema';
@@ -33,17 +34,25 @@ export function useAreaForm({ tracker, area, startsSafe }: AreaFormOptions): Are
   const showToast = useToast();
   const form = useForm<AreaValues>(() => ({
     name: area?.name ?? '',
-    center: area ?? tracker.lastLocation ?? position.getFreshFix(),
+    center: area ?? tracker.lastLocation,
     radiusM: area?.radiusM ?? DEFAULT_RADIUS_M,
     trigger: area?.trigger ?? 'leave',
     isSafe: area?.isSafe ?? startsSafe,
   }));
 
+  // The phone's position is only a default, so it does not count as an edit.
+  const [phonePosition, setPhonePosition] = useState<Position | null>(null);
+  const hasCenter = form.values.center !== null;
+  useEffect(() => {
+    if (!hasCenter) position.requestFix(setPhonePosition);
+  }, [hasCenter, position]);
+  const values = { ...form.values, center: form.values.center ?? phonePosition };
+
   const { runAction: saveArea } = useAction(() => {
     if (!form.beginSubmit()) return;
-    const { center, ...values } = form.values;
+    const { center, ...fields } = values;
     if (!center) return showToast({ message: t('areas.errors.center_missing') });
-    const draft = { ...values, lat: center.lat, lon: center.lon };
+    const draft = { ...fields, lat: center.lat, lon: center.lon };
     const result = area ? areas.updateArea(area.id, draft) : areas.createArea(tracker.id, draft);
     if (result.ok) form.closeForm();
     else if (result.code === 'limit_reached' || result.code === 'area_removed')
@@ -56,5 +65,5 @@ export function useAreaForm({ tracker, area, startsSafe }: AreaFormOptions): Are
     form.closeForm();
   });
 
-  return { ...form, saveArea, deleteArea };
+  return { ...form, values, saveArea, deleteArea };
 }
