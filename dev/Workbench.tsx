@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 0 1px ${palettes.dark.border}`,
   },
   panel: { flex: 1, maxWidth: 430 },
-  overlay: { position: 'absolute', inset: 0, backgroundColor: BACKDROP_COLOR },
+  overlay: { position: 'absolute', inset: 0, paddingVertical: 40, backgroundColor: BACKDROP_COLOR },
   handle: {
     position: 'absolute',
     right: 0,

@@ -3,7 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import {
   Map as MapLibreMap,
   Marker,
-  type GeoJSONSource,
+  type StyleSpecification,
   type LayerSpecification,
 } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
@@ -12,6 +12,21 @@ import { createPortal } from 'react-dom';
 import type { MapMarker, MapRendererProps } from '../../src/adapters/MapRenderer';
 import { MAP_LAYERS } from '../../src/constants/mapLayers';
 import { buildTownStyle } from '../town/townStyle';
+
+function buildStyle({
+  colorScheme,
+  shapes,
+}: Pick<MapRendererProps, 'colorScheme' | 'shapes'>): StyleSpecification {
+  const style = buildTownStyle(colorScheme);
+  const shapeLayers = MAP_LAYERS.map(
+    (layer) => ({ ...layer, source: 'shapes' }) as LayerSpecification,
+  );
+  return {
+    ...style,
+    sources: { ...style.sources, shapes: { type: 'geojson', data: shapes } },
+    layers: [...style.layers, ...shapeLayers],
+  };
+}
 
 /** The browser's `MapRenderer`. Its container has `data-map-state="idle"` once it is fully drawn. */
 export default function PreviewMap(props: MapRendererProps): ReactElement {
@@ -23,17 +38,14 @@ export default function PreviewMap(props: MapRendererProps): ReactElement {
   useEffect(() => {
     const container = containerRef.current;
     if (!container) return undefined;
-    const style = buildTownStyle(colorScheme);
-    style.sources.shapes = { type: 'geojson', data: getProps().shapes };
-    style.layers.push(
-      ...MAP_LAYERS.map((layer) => ({ ...layer, source: 'shapes' }) as LayerSpecification),
-    );
+    const style = buildStyle(getProps());
     const newMap = new MapLibreMap({
       container,
       style,
       ...getProps().camera,
       interactive: isInteractive,
       attributionControl: false,
+      fadeDuration: 0,
     });
     newMap.on('load', () => {
       setMap(newMap);
@@ -42,15 +54,12 @@ export default function PreviewMap(props: MapRendererProps): ReactElement {
     newMap.on('click', ({ lngLat }) => getProps().onPress?.({ lat: lngLat.lat, lon: lngLat.lng }));
     newMap.on('render', () => (container.dataset.mapState = 'busy'));
     newMap.on('idle', () => (container.dataset.mapState = 'idle'));
-    return () => {
-      setMap(null);
-      newMap.remove();
-    };
-  }, [colorScheme, isInteractive]);
+    return () => newMap.remove();
+  }, [isInteractive]);
 
   useEffect(() => {
-    map?.getSource<GeoJSONSource>('shapes')?.setData(shapes);
-  }, [map, shapes]);
+    map?.setStyle(buildStyle({ colorScheme, shapes }));
+  }, [map, colorScheme, shapes]);
 
   const { lat, lon } = camera.center;
   useEffect(() => {

@@ -1,12 +1,7 @@
-import type { Feature } from 'geojson';
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
-import { COLUMN_STREETS, convertToPosition, GRID_RADIUS, ROW_STREETS } from './townLayout';
+import { buildTownFeatures } from './townFeatures';
 import { fontFamilies } from '../../src/theme/tokens';
-import { convertToCoordinates } from '../../src/utils/geo';
-
-type GridPair = [column: number, row: number];
-type SurfaceKind = 'building' | 'park' | 'river';
 
 const COLORS = {
   dark: {
@@ -26,81 +21,7 @@ const COLORS = {
     label: '#5B6472',
   },
 };
-const BUILDING_OFFSETS = [0.11, 0.38, 0.65];
-
-function convertLine(pairs: GridPair[]): number[][] {
-  return pairs.map(([column, row]) => convertToCoordinates(convertToPosition({ column, row })));
-}
-
-function buildSurface(kind: SurfaceKind, outline: GridPair[]): Feature {
-  const coordinates = [convertLine([...outline, ...outline.slice(0, 1)])];
-  return { type: 'Feature', properties: { kind }, geometry: { type: 'Polygon', coordinates } };
-}
-
-function buildRectangle(
-  kind: SurfaceKind,
-  [column, row]: GridPair,
-  width: number,
-  height: number,
-): Feature {
-  return buildSurface(kind, [
-    [column, row],
-    [column + width, row],
-    [column + width, row + height],
-    [column, row + height],
-  ]);
-}
-
-function buildStreet(name: string, index: number, line: GridPair[]): Feature {
-  const properties = { kind: 'street', name, width: index % 4 === 0 ? 2 : 1 };
-  return {
-    type: 'Feature',
-    properties,
-    geometry: { type: 'LineString', coordinates: convertLine(line) },
-  };
-}
-
-/** Returns a repeatable value in 0…1 for a grid position. */
-function hashPosition(column: number, row: number): number {
-  return Math.abs(Math.sin(column * 127.1 + row * 311.7 + 5) * 9973) % 1;
-}
-
-function buildBlock(column: number, row: number): Feature[] {
-  if (hashPosition(column, row) < 0.11)
-    return [buildRectangle('park', [column + 0.09, row + 0.09], 0.82, 0.82)];
-  return BUILDING_OFFSETS.flatMap((columnOffset) =>
-    BUILDING_OFFSETS.map((rowOffset): GridPair => [column + columnOffset, row + rowOffset]),
-  )
-    .filter((corner) => hashPosition(...corner) > 0.14)
-    .map((corner) =>
-      buildRectangle('building', corner, 0.16 + 0.08 * hashPosition(...corner), 0.22),
-    );
-}
-
-function buildTownFeatures(): Feature[] {
-  const blockIndexes = Array.from({ length: 2 * GRID_RADIUS }, (_, index) => index - GRID_RADIUS);
-  const westBank = Array.from({ length: 8 * GRID_RADIUS + 1 }, (_, index): GridPair => [
-    3.5 + 0.3 * Math.sin(index / 4),
-    index / 4 - GRID_RADIUS,
-  ]);
-  const eastBank = westBank.map(([column, row]): GridPair => [column + 0.9, row]).reverse();
-  return [
-    ...blockIndexes.flatMap((column) => blockIndexes.flatMap((row) => buildBlock(column, row))),
-    buildSurface('river', [...westBank, ...eastBank]),
-    ...ROW_STREETS.map((name, index) =>
-      buildStreet(name, index, [
-        [-GRID_RADIUS, index - GRID_RADIUS],
-        [GRID_RADIUS, index - GRID_RADIUS],
-      ]),
-    ),
-    ...COLUMN_STREETS.map((name, index) =>
-      buildStreet(name, index, [
-        [index - GRID_RADIUS, -GRID_RADIUS],
-        [index - GRID_RADIUS, GRID_RADIUS],
-      ]),
-    ),
-  ];
-}
+const TOWN_FEATURES = buildTownFeatures();
 
 /** Returns a map style that draws the town with no network request. */
 export function buildTownStyle(colorScheme: 'dark' | 'light'): StyleSpecification {
@@ -116,8 +37,9 @@ export function buildTownStyle(colorScheme: 'dark' | 'light'): StyleSpecificatio
   );
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {
-      town: { type: 'geojson', data: { type: 'FeatureCollection', features: buildTownFeatures() } },
+      town: { type: 'geojson', data: { type: 'FeatureCollection', features: TOWN_FEATURES } },
     },
     layers: [
       { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
