@@ -6,9 +6,11 @@ export type PermissionStatus = 'granted' | 'requestable' | 'blocked';
 export interface Permissions extends Record<PermissionKind, PermissionStatus> {
   isLocationPrecise: boolean;
   isLocationServiceOn: boolean;
+  /** False where Android may deliver a scheduled notification late. */
+  canScheduleExactAlarms: boolean;
 }
 
-export type SettingsPage = 'app' | 'bluetooth' | 'location' | 'notifications';
+export type SettingsPage = 'app' | 'alarms' | 'bluetooth' | 'location' | 'notifications';
 
 export interface PermissionProvider {
   /** Never shows a prompt. */

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   text: { maxWidth: 300, gap: spacing.xs },
-  button: { minWidth: 180, maxWidth: '100%' },
+  button: { width: 280, maxWidth: '100%' },
 });

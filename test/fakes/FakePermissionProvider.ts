@@ -14,6 +14,7 @@ export function buildPermissions(status: PermissionStatus): Permissions {
     notifications: status,
     isLocationPrecise: true,
     isLocationServiceOn: true,
+    canScheduleExactAlarms: true,
   };
 }
 

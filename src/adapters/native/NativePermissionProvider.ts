@@ -4,6 +4,7 @@ import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { canScheduleExactAlarms } from 'react-native-permissions';
 
 import type { KeyValueStorage } from '../KeyValueStorage';
 import type {
@@ -19,6 +20,7 @@ import {
 } from './bluetooth/bluetoothPermission';
 
 const ANDROID_SETTINGS_ACTIONS = {
+  alarms: ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM,
   bluetooth: ActivityAction.BLUETOOTH_SETTINGS,
   location: ActivityAction.LOCATION_SOURCE_SETTINGS,
   notifications: ActivityAction.APP_NOTIFICATION_SETTINGS,
@@ -54,6 +56,7 @@ export class NativePermissionProvider implements PermissionProvider {
       notifications,
       isLocationPrecise: location.android?.accuracy === 'fine' || location.ios?.accuracy === 'full',
       isLocationServiceOn,
+      canScheduleExactAlarms: Platform.OS === 'ios' || (await canScheduleExactAlarms()),
     };
   }
 
@@ -80,9 +83,11 @@ export class NativePermissionProvider implements PermissionProvider {
     // `startActivityAsync` throws until the user has returned from the previous activity.
     if (this.isSettingsActivityOpen) return;
     this.isSettingsActivityOpen = true;
+    const packageName = Constants.expoConfig?.android?.package;
     try {
       await startActivityAsync(ANDROID_SETTINGS_ACTIONS[page], {
-        extra: { 'android.provider.extra.APP_PACKAGE': Constants.expoConfig?.android?.package },
+        data: page === 'alarms' ? `package:${packageName}` : undefined,
+        extra: { 'android.provider.extra.APP_PACKAGE': packageName },
       });
     } finally {
       this.isSettingsActivityOpen = false;

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import type { Tracker } from '../../db/schema';
+import { useAction } from '../../hooks/useAction';
 import { usePhoneProblem } from '../../hooks/usePhoneProblem';
+import { useServices } from '../../hooks/useServices';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { useTrackerStatus } from '../../hooks/useTrackers';
 import { PHONE_PROBLEMS } from '../../services/phone/phoneProblems';
@@ -17,6 +20,14 @@ export default function AlertProblemBanner({ tracker }: { tracker: Tracker }): R
   const updateSettings = useUpdateSettings();
   const phoneProblem = usePhoneProblem(PHONE_PROBLEMS);
   const status = useTrackerStatus(tracker.id);
+  const { adapters, phoneStore } = useServices();
+  const canScheduleExactAlarms = useStore(
+    phoneStore,
+    ({ permissions }) => permissions.canScheduleExactAlarms,
+  );
+  const { runAction: openAlarmSettings } = useAction(() =>
+    adapters.permissions.openSettings('alarms'),
+  );
 
   const needsLink = (tracker.separationMode ?? 'never') !== 'never' || tracker.isRingPhoneOn;
   if (!needsLink && !tracker.isBackInRangeAlertOn) return null;
@@ -29,6 +40,14 @@ export default function AlertProblemBanner({ tracker }: { tracker: Tracker }): R
           label: t('notify.turnOn'),
           onPress: () => updateSettings({ notificationsOn: true }),
         }}
+      />
+    );
+  }
+  if (tracker.separationMode === 'out_of_range' && !canScheduleExactAlarms) {
+    return (
+      <Banner
+        message={t('notify.needsAlarms')}
+        action={{ label: t('notify.allow'), onPress: openAlarmSettings }}
       />
     );
   }

@@ -18,7 +18,7 @@ import { MAP_PANEL_OVERLAP } from '../map/MapPanel';
 import { buildCircleShape } from '../map/mapShapes';
 
 const WORLD_FOCUS = { lat: 20, lon: 0, radiusM: 6_000_000 };
-const BASE_FOCUS_RADIUS_M = 100;
+const BASE_FOCUS_RADIUS_M = 80;
 
 /** Zooms in steps of 2×, so that the circle visibly grows while the slider moves. */
 function getFocusRadiusM(radiusM: number): number {

@@ -33,7 +33,7 @@ export default function DiscoveryList({ tags, header, onTouchStart }: Props): Re
     {
       key: 'found',
       title: t('devices.add.found'),
-      data: tags.filter((tag) => !trackers.some(({ hardwareId }) => hardwareId === tag.hardwareId)),
+      data: tags,
     },
     // A connected tag does not advertise, so this section cannot come from `tags`.
     {

@@ -22,7 +22,7 @@ import TrackerCard from '../trackers/TrackerCard';
 
 const ADD_BUTTON_SIZE = 56;
 /** Shows the surrounding streets when all trackers are at one position. */
-const OVERVIEW_RADIUS_M = 60;
+const OVERVIEW_RADIUS_M = 40;
 
 /** The overview map, the tracker cards and the Add button. */
 export default function TrackerList({
@@ -42,7 +42,7 @@ export default function TrackerList({
     tracker.lastLocation ? [{ tracker, position: tracker.lastLocation }] : [],
   );
   const header = (
-    <View style={styles.stack}>
+    <View style={styles.header}>
       <PhoneProblemBanner
         problems={PHONE_PROBLEMS.filter(
           (problem) => notificationsOn || problem !== 'notifications_refused',
@@ -71,7 +71,7 @@ export default function TrackerList({
         initialNumToRender={6}
         ListHeaderComponent={header}
         contentContainerStyle={[
-          styles.stack,
+          styles.list,
           { paddingHorizontal, paddingBottom: paddingBottom + ADD_BUTTON_SIZE + spacing.md },
         ]}
       />
@@ -93,7 +93,8 @@ export default function TrackerList({
 }
 
 const useStyles = makeStyles(({ palette }) => ({
-  stack: { gap: spacing.md },
+  header: { gap: spacing.md },
+  list: { gap: spacing.sm },
   addButton: {
     position: 'absolute',
     right: spacing.lg,

@@ -93,6 +93,6 @@ export default memo(RecordRow);
 const useStyles = makeStyles(({ palette }) => ({
   opaqueRow: { backgroundColor: palette.surface },
   row: { flexDirection: 'row' },
-  selectedRow: { backgroundColor: getTint(palette, 'accent').fill },
+  selectedRow: { backgroundColor: getTint(palette, 'info').fill },
   deleteAction: { width: 88, alignItems: 'center', gap: 2, backgroundColor: brandColors.red },
 }));

@@ -41,7 +41,7 @@ interface Props {
 export default function RouteMap({ tracker, records, selectedRecord }: Props): ReactElement {
   const shapes = useMemo(() => {
     const accuracyCircles = selectedRecord
-      ? [buildCircleShape(selectedRecord, selectedRecord.accuracyM, brandColors.amber)]
+      ? [buildCircleShape(selectedRecord, selectedRecord.accuracyM, brandColors.blue)]
       : [];
     return [...accuracyCircles, ...buildRouteShapes(records)];
   }, [records, selectedRecord]);

@@ -27,6 +27,7 @@ const SIZE_BEFORE_LAYOUT: MapSize = { width: 358, height: 220 };
 /** Keeps a pin, which stands above its position, inside the map. */
 const PIN_PADDING = { top: 66, bottom: 20, horizontal: 60 };
 const SHAPE_PADDING = { top: 20, bottom: 20, horizontal: 20 };
+const MIN_HEIGHT_FOR_LARGE_PIN = 300;
 const NO_SHAPES: MapShape[] = [];
 
 interface Props {
@@ -85,7 +86,11 @@ export default function AppMap({
       id: group.map(({ tracker }) => tracker.id).join(),
       position: group[0].position,
       element: (
-        <TrackerPin trackers={group.map(({ tracker }) => tracker)} onPress={onTrackerPress} />
+        <TrackerPin
+          trackers={group.map(({ tracker }) => tracker)}
+          isLarge={size.height >= MIN_HEIGHT_FOR_LARGE_PIN}
+          onPress={onTrackerPress}
+        />
       ),
     })),
   ];

@@ -8,7 +8,7 @@ import AppMap from './AppMap';
 export default function MapCard(mapProps: ComponentProps<typeof AppMap>): ReactElement {
   const { isShort } = useCompactLayout();
   return (
-    <Card style={{ height: isShort ? 156 : 232 }}>
+    <Card style={{ height: isShort ? 168 : 216 }}>
       <AppMap {...mapProps} />
     </Card>
   );

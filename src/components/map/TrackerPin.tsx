@@ -13,14 +13,16 @@ import Touchable from '../Touchable';
 import Avatar from '../trackers/Avatar';
 
 const AVATAR_SIZE = 42;
+const LARGE_AVATAR_SIZE = 52;
 
 interface Props {
   trackers: Tracker[];
+  isLarge: boolean;
   onPress?(trackerId: string): void;
 }
 
 /** The pin of one tracker, or of several at one position. */
-export default function TrackerPin({ trackers, onPress }: Props): ReactElement {
+export default function TrackerPin({ trackers, isLarge, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const visibleCount =
     trackers.length > MAX_PIN_SLOT_COUNT ? MAX_PIN_SLOT_COUNT - 1 : trackers.length;
@@ -28,7 +30,12 @@ export default function TrackerPin({ trackers, onPress }: Props): ReactElement {
     <View style={styles.pin}>
       <View style={styles.head}>
         {trackers.slice(0, visibleCount).map((tracker) => {
-          const avatar = <Avatar profile={getProfile(tracker)} size={AVATAR_SIZE} />;
+          const avatar = (
+            <Avatar
+              profile={getProfile(tracker)}
+              size={isLarge ? LARGE_AVATAR_SIZE : AVATAR_SIZE}
+            />
+          );
           return onPress ? (
             <Touchable
               key={tracker.id}
@@ -68,8 +75,8 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   slot: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    padding: (MIN_TOUCH_SIZE - AVATAR_SIZE) / 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

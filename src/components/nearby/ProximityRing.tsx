@@ -31,7 +31,7 @@ export default function ProximityRing({ store }: { store: ProximityStore }): Rea
           <Stop offset="1" stopColor={endColor} />
         </LinearGradient>
       </Defs>
-      <Circle {...RING} stroke={palette.border} />
+      <Circle {...RING} stroke={palette.track} strokeOpacity={0.7} />
       <AnimatedCircle
         {...RING}
         stroke="url(#ring)"

@@ -37,7 +37,7 @@ const ILLUSTRATIONS: Record<OnboardingPage, Illustration> = {
     satellites: [
       keys,
       { icon: 'building', gradient: 'violet' },
-      { icon: 'satellite', gradient: 'teal' },
+      { icon: 'location-dot', gradient: 'teal' },
     ],
   },
   bluetooth: {

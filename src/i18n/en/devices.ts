@@ -98,7 +98,7 @@ export const devices = {
     stop: 'Stop',
     failed: 'The tracker did not answer. Move closer and try again.',
     out_of_range: 'The tracker must be connected to play a sound.',
-    nearby: 'The tracker is nearby, but must be connected to play a sound.',
+    nearby: 'It must be connected to play a sound.',
     connect: 'Connect',
     connecting: 'Connecting to {{name}}…',
   },

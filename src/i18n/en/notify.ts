@@ -16,6 +16,8 @@ export const notify = {
   safeAreas: 'Silent in: {{names}}',
   needsLink: 'This alert works only once the tracker is connected.',
   notificationsOff: 'Notifications are off in Settings, so alerts only reach the Inbox.',
+  needsAlarms: 'This alert can be minutes late unless you allow Alarms & reminders.',
+  allow: 'Allow',
   turnOn: 'Turn on',
   moreTitle: 'Also',
   backInRange: 'Tell me when it is back',

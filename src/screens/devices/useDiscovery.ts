@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { usePhoneProblem } from '../../hooks/usePhoneProblem';
 import { useServices } from '../../hooks/useServices';
+import { useTrackers } from '../../hooks/useTrackers';
 import type { DiscoveryState } from '../../services/bluetooth/DiscoverySession';
 import { BLUETOOTH_PROBLEMS } from '../../services/phone/phoneProblems';
 
@@ -13,7 +14,7 @@ interface Discovery extends DiscoveryState {
   lockOrder(): void;
 }
 
-/** Scans each time the screen becomes visible with Bluetooth available. */
+/** Scans for unpaired tags each time the screen becomes visible with Bluetooth available. */
 export function useDiscovery(): Discovery {
   const services = useServices();
   const [session] = useState(() => services.createDiscoverySession());
@@ -24,8 +25,11 @@ export function useDiscovery(): Discovery {
 
   useEffect(() => (canScan ? session.startScan() : undefined), [session, canScan, attemptCount]);
 
+  const state = useStore(session.store);
+  const pairedIds = useTrackers().data?.map(({ hardwareId }) => hardwareId) ?? [];
   return {
-    ...useStore(session.store),
+    ...state,
+    tags: state.tags.filter(({ hardwareId }) => !pairedIds.includes(hardwareId)),
     isBlocked,
     restartScan: () => setAttemptCount(attemptCount + 1),
     lockOrder: () => session.lockOrder(),

@@ -13,6 +13,7 @@ import IconButton from '../../components/IconButton';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScreenBody from '../../components/ScreenBody';
+import Separator from '../../components/Separator';
 import { useAction } from '../../hooks/useAction';
 import { useTodayDate } from '../../hooks/useNow';
 import { useDayRecords } from '../../hooks/useRecords';
@@ -85,6 +86,7 @@ export default function HistoryScreen({ tracker }: TrackerScreenProps<'History'>
           }
         </QueryView>
       </View>
+      <Separator />
       <View style={[styles.disclaimer, { marginBottom: insets.bottom }]}>
         <Footnote text={t('history.disclaimer')} />
       </View>

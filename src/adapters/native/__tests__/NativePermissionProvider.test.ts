@@ -5,7 +5,7 @@ import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { checkMultiple, requestMultiple } from 'react-native-permissions';
+import { canScheduleExactAlarms, checkMultiple, requestMultiple } from 'react-native-permissions';
 
 import { FakeKeyValueStorage } from '../../../../test/fakes/FakeKeyValueStorage';
 import { NativePermissionProvider } from '../NativePermissionProvider';
@@ -39,6 +39,14 @@ beforeEach(() => {
 });
 
 describe('getPermissions', () => {
+  it('reports refused exact alarms on Android only', async () => {
+    canScheduleExactAlarms.mockResolvedValue(false);
+
+    expect(await provider.getPermissions()).toMatchObject({
+      canScheduleExactAlarms: Platform.OS === 'ios',
+    });
+  });
+
   it.each(Object.keys(REQUEST_FUNCTIONS))('shows no %s prompt', async (kind) => {
     await provider.getPermissions();
 

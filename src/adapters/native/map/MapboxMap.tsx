@@ -17,6 +17,8 @@ const SHAPE_SOURCE_ID = 'shapes';
 const SHAPE_STYLE = {
   layers: MAP_LAYERS.map((layer) => ({ ...layer, source: SHAPE_SOURCE_ID, 'source-layer': '' })),
 };
+/** The attribution button stands beside the logo, clear of the buttons on the right. */
+const LOGO_WIDTH = 92;
 const BOTTOM_CENTER_ANCHOR = { x: 0.5, y: 1 };
 
 /** Mount only after the access token is set: without one, the Android view crashes. */
@@ -57,7 +59,7 @@ export default function MapboxMap({
       pitchEnabled={false}
       scaleBarEnabled={false}
       logoPosition={{ left: spacing.sm, bottom: bottomInset + spacing.sm }}
-      attributionPosition={{ right: spacing.sm, bottom: bottomInset + spacing.sm }}
+      attributionPosition={{ left: LOGO_WIDTH + spacing.sm, bottom: bottomInset + spacing.sm }}
       onPress={handlePress}
       onDidFinishLoadingMap={onLoad}
       onMapLoadingError={onLoadError}

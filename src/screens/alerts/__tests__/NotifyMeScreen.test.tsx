@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeTag } from '../../../../test/fakes/FakeTag';
 import {
   advanceTime,
+  applyChange,
   enterText,
   pressButtons,
   pressControl,
@@ -61,4 +62,15 @@ it.each([
   await openNotifyMe(tag);
 
   expect(screen.queryAllByRole('switch', { name })).toHaveLength(expectedCount);
+});
+
+it('links to the alarm setting where the out-of-range alert would be late', async () => {
+  const phone = await openNotifyMe();
+  phone.permissions.current.canScheduleExactAlarms = false;
+  await applyChange(() => phone.lifecycle.setAppState('foreground'));
+  await pressControl('radio', 'As soon as it is out of range');
+
+  await pressButtons('Allow');
+
+  expect(phone.permissions.openedPages).toEqual(['alarms']);
 });
