@@ -37,7 +37,7 @@ export const palettes: Record<'dark' | 'light', Palette> = {
     text: '#E2E8F0',
     secondary: '#94A3B8',
     accent: '#F59E0B',
-    onTint: { secondary: '#A9B6C9' },
+    onTint: { secondary: '#A9B6C9', danger: '#FA8585' },
     success: '#4ADE80',
     info: '#60A5FA',
     danger: '#F87171',
