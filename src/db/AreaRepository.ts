@@ -1,19 +1,24 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { Database } from './openDatabase';
+import type { Database, PreparedQuery } from './openDatabase';
 import { areas, type Area, type NewArea } from './schema';
 
 export class AreaRepository {
-  constructor(private readonly database: Database) {}
+  /** Runs on every fix, for each tracker in range. */
+  private readonly areasOfTrackerQuery: PreparedQuery<Area>;
+
+  constructor(private readonly database: Database) {
+    this.areasOfTrackerQuery = database
+      .select()
+      .from(areas)
+      .where(eq(areas.trackerId, sql.placeholder('trackerId')))
+      .orderBy(sql`rowid`)
+      .prepare();
+  }
 
   /** Returns the tracker's areas in the order in which they were added. */
   listAreas(trackerId: string): Area[] {
-    return this.database
-      .select()
-      .from(areas)
-      .where(eq(areas.trackerId, trackerId))
-      .orderBy(sql`rowid`)
-      .all();
+    return this.areasOfTrackerQuery.all({ trackerId });
   }
 
   /** Returns the safe areas of all trackers. */

@@ -1,6 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import type { Database } from './openDatabase';
+import type { Database, PreparedQuery } from './openDatabase';
 import {
   locationRecords,
   trackers,
@@ -14,15 +14,24 @@ export interface TrackerWithLocation extends Tracker {
 }
 
 export class TrackerRepository {
-  constructor(private readonly database: Database) {}
+  /** Runs after every record, address and stored sighting. */
+  private readonly trackersQuery: PreparedQuery<{
+    tracker: Tracker;
+    lastLocation: LocationRecord | null;
+  }>;
 
-  /** Returns the trackers in the order in which they were paired. */
-  listTrackers(): TrackerWithLocation[] {
-    return this.database
+  constructor(private readonly database: Database) {
+    this.trackersQuery = database
       .select({ tracker: trackers, lastLocation: locationRecords })
       .from(trackers)
       .leftJoin(locationRecords, eq(locationRecords.id, trackers.lastLocationId))
       .orderBy(sql`${trackers}.rowid`)
+      .prepare();
+  }
+
+  /** Returns the trackers in the order in which they were paired. */
+  listTrackers(): TrackerWithLocation[] {
+    return this.trackersQuery
       .all()
       .map(({ tracker, lastLocation }) => ({ ...tracker, lastLocation }));
   }

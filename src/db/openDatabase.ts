@@ -7,6 +7,11 @@ import migrations from './migrations/migrations';
 export type Database = ExpoSQLiteDatabase;
 type DriverClient = Parameters<typeof drizzle>[0];
 
+/** A query whose SQL is built once. Building it costs more than running a small query. */
+export interface PreparedQuery<Row> {
+  all(placeholderValues?: Record<string, SqlValue>): Row[];
+}
+
 /**
  * Returns the part of expo-sqlite's API that drizzle's query builder calls. The driver never
  * finalizes a statement that it prepares, so preparation is deferred to `connection`, which does.
