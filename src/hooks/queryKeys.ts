@@ -1,3 +1,8 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import type { LocationRecord } from '../db/schema';
+import type { DataResource } from '../services/runtime/EventBus';
+
 /** Each key starts with the `DataResource` whose `dataChanged` event invalidates it. */
 export const queryKeys = {
   settings: ['settings'],
@@ -13,3 +18,15 @@ export const queryKeys = {
   getRecordDatesKey: (trackerId: string, firstDate: string, lastDate: string) =>
     ['records', 'dates', trackerId, firstDate, lastDate] as const,
 } as const;
+
+/** Returns the key prefixes that a change makes stale. One `record` affects only its own day. */
+export function listStaleKeys(resources: DataResource[], record?: LocationRecord): QueryKey[] {
+  return resources.flatMap((resource): QueryKey[] =>
+    resource === 'records' && record
+      ? [
+          queryKeys.getDayRecordsKey(record.trackerId, record.localDate),
+          ['records', 'dates', record.trackerId],
+        ]
+      : [[resource]],
+  );
+}

@@ -1,6 +1,7 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
+import { listStaleKeys } from '../../hooks/queryKeys';
 import { useServices } from '../../hooks/useServices';
 
 /** SQLite answers within a frame, so results that no screen shows are not worth their memory. */
@@ -29,9 +30,9 @@ export default function QueryProvider({ children }: { children: ReactNode }): Re
 
   useEffect(
     () =>
-      events.addListener('dataChanged', (resources) => {
-        for (const resource of resources)
-          void queryClient.invalidateQueries({ queryKey: [resource] });
+      events.addListener('dataChanged', (resources, record) => {
+        for (const queryKey of listStaleKeys(resources, record))
+          void queryClient.invalidateQueries({ queryKey });
       }),
     [events, queryClient],
   );

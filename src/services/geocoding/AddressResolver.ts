@@ -118,7 +118,9 @@ export class AddressResolver {
     const { events, repositories } = this.context;
     if (result.status === 'found') {
       repositories.records.updateRecord(record.id, { address: result.value });
-      events.emitEvent('dataChanged', ['trackers', 'records', 'alerts']);
+      events.emitEvent('dataChanged', ['trackers', 'records'], record);
+      if (repositories.alerts.listAlertIdsOfRecord(record.id).length > 0)
+        events.emitEvent('dataChanged', ['alerts']);
     } else if (result.status === 'empty') {
       repositories.records.updateRecord(record.id, {
         emptyLookupCount: record.emptyLookupCount + 1,

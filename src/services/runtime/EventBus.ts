@@ -29,7 +29,8 @@ interface ServiceEvents {
   appStateChanged: [appState: AppState];
   batteryRead: [trackerId: string, batteryPct: number];
   buttonPressed: [trackerId: string];
-  dataChanged: [resources: DataResource[]];
+  /** `record` is given when it is the only record that changed. */
+  dataChanged: [resources: DataResource[], record?: LocationRecord];
   fixAccepted: [fix: Fix];
   linkClosed: [trackerId: string, reason: LinkCloseReason];
   linkOpened: [trackerId: string, isAdopted: boolean];

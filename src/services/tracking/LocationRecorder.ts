@@ -170,7 +170,7 @@ export class LocationRecorder {
     const confirmedAt = Math.max(nowMs, lastRecord.recordedAt);
     repositories.records.updateRecord(lastRecord.id, { confirmedAt });
     contact.checkDueAtMs = scheduler.getMonotonicMs() + RECORD_PERIOD_MS;
-    events.emitEvent('dataChanged', ['trackers', 'records']);
+    events.emitEvent('dataChanged', ['trackers', 'records'], lastRecord);
   }
 
   private writeRecord(contact: Contact, source: LocationRecord['source'], fix: Fix): void {

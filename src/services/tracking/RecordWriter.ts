@@ -66,7 +66,7 @@ export class RecordWriter {
         alerts: stored.alertDrafts.map((draft) => this.alerts.insertAlert(draft)),
       };
     });
-    events.emitEvent('dataChanged', ['trackers', 'records', 'areas']);
+    events.emitEvent('dataChanged', ['trackers', 'records', 'areas'], record);
     alerts.forEach((alert) => this.alerts.announceAlert(alert.id));
     events.emitEvent('recordWritten', record);
   }

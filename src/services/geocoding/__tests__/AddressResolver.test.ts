@@ -1,4 +1,4 @@
-import { seedRecord, seedTracker } from '../../../../test/support/seedData';
+import { seedAlert, seedRecord, seedTracker } from '../../../../test/support/seedData';
 import {
   createTestPhone,
   enterBackground,
@@ -137,4 +137,26 @@ describe('a geocoder that never answers', () => {
 
     expect(listAddresses(services, tracker.id)).toEqual([null, HOME_ADDRESS]);
   });
+});
+
+it.each([
+  {
+    subject: 'a record with an alert',
+    hasAlert: true,
+    expected: ['trackers', 'records', 'alerts'],
+  },
+  { subject: 'any other record', hasAlert: false, expected: ['trackers', 'records'] },
+])('reports the address of $subject as a change of $expected', async ({ hasAlert, expected }) => {
+  const { phone, tracker } = await seedBacklog(0);
+  const record = await seedRecord(phone, tracker.id, { address: null });
+  await seedAlert(phone, tracker.id, { recordId: hasAlert ? record.id : null });
+  phone.network.isOnline = false;
+  const services = await startServices(phone);
+  const changedResources: string[] = [];
+  services.events.addListener('dataChanged', (resources) => changedResources.push(...resources));
+
+  phone.network.setOnline(true);
+  await phone.clock.advanceTime(0);
+
+  expect(changedResources).toEqual(expected);
 });
