@@ -2,9 +2,9 @@ import { DAY_MS } from '../../constants/time';
 import type { RetentionDays, Tracker } from '../../db/schema';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 /** Leaves the JavaScript thread a frame between batches. */
-const BATCH_DELAY_MS = 16;
+export const BATCH_DELAY_MS = 16;
 
 /** Deletes records and alerts that are older than the retention period. */
 export class RetentionService {

@@ -52,9 +52,9 @@ it('deletes only alerts older than the retention period', async () => {
   expect(listAlerts(services)).toMatchObject([{ id: recent.id }]);
 });
 
-it('deletes 250 records a batch until none is expired', async () => {
+it('deletes 100 records a batch until none is expired', async () => {
   const { phone, services, listAgesMs } = await startWithRecordsOfAge(
-    Array(260).fill(400 * DAY_MS),
+    Array(110).fill(400 * DAY_MS),
   );
 
   services.retention.startCleanup();
