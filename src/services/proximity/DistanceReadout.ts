@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../constants/time';
 import { computeMean } from '../../utils/math';
 import type { DistanceUnits } from '../../utils/units';
 
-const AVERAGE_READING_COUNT = 5;
+export const AVERAGE_READING_COUNT = 5;
 const IMMEDIATE_CHANGE_DB = 4;
 const HOLD_DURATION_MS = 3 * SECOND_MS;
 

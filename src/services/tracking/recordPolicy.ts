@@ -4,7 +4,7 @@ import type { LocationRecord } from '../../db/schema';
 import { computeDistanceM, type Position } from '../../utils/geo';
 
 export const RECORD_PERIOD_MS = 5 * MINUTE_MS;
-const MIN_MOVEMENT_M = 25;
+export const MIN_MOVEMENT_M = 25;
 const COARSE_ACCURACY_M = 50;
 const COARSE_ACCURACY_FACTOR = 2;
 /** One period, plus time for its check to get a fix. */
