@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -6,6 +7,7 @@ import {
 } from 'expo-image-picker';
 
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from '../PhotoPicker';
+import { createTemporaryFile } from './temporaryFiles';
 
 /** iOS always crops to a square. Android needs `aspect`. */
 const PICKER_OPTIONS: ImagePickerOptions = {
@@ -22,6 +24,10 @@ export class NativePhotoPicker implements PhotoPicker {
     }
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const [asset] = (await launchPicker(PICKER_OPTIONS)).assets ?? [];
-    return asset ? { ok: true, value: asset.uri } : { ok: false, code: 'cancelled' };
+    if (!asset) return { ok: false, code: 'cancelled' };
+    const pickedFile = new File(asset.uri);
+    const temporaryFile = createTemporaryFile(pickedFile.name);
+    await pickedFile.move(temporaryFile);
+    return { ok: true, value: temporaryFile.uri };
   }
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openURL } from 'expo-linking';
@@ -8,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import * as SplashScreen from 'expo-splash-screen';
 import { Appearance as SystemAppearance, Platform, Share } from 'react-native';
 
+import { createTemporaryFile } from './temporaryFiles';
 import type { Position } from '../../utils/geo';
 import type { Unsubscribe } from '../../utils/subscription';
 import type { Logger } from '../Logger';
@@ -80,11 +80,7 @@ export class NativeSystemUi implements SystemUi {
   }
 
   async shareFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
-    // The receiver can read a file after the sheet has closed, so the next share deletes it.
-    const directory = new Directory(Paths.cache, 'exports');
-    if (directory.exists) directory.delete();
-    directory.create();
-    const file = new File(directory, fileName.replace(RESERVED_PATH_CHARACTERS, '_'));
+    const file = createTemporaryFile(fileName.replace(RESERVED_PATH_CHARACTERS, '_'));
     file.write(content);
     await shareAsync(file.uri, { mimeType });
   }

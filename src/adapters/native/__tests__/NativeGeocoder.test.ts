@@ -1,12 +1,18 @@
 import { geocodeAsync, reverseGeocodeAsync } from 'expo-location';
+import { getNetworkStateAsync } from 'expo-network';
 
 import { FakeLogger } from '../../../../test/fakes/FakeLogger';
 import { NativeGeocoder } from '../location/NativeGeocoder';
 
 jest.mock('expo-location');
+jest.mock('expo-network');
 
 const POSITION = { lat: 51.5, lon: -0.12 };
 const geocoder = new NativeGeocoder(new FakeLogger());
+
+beforeEach(() => {
+  getNetworkStateAsync.mockResolvedValue({ isInternetReachable: true });
+});
 
 describe('findAddress', () => {
   const ASHBY = { street: 'Mill Lane', streetNumber: '12', city: 'Ashby' };
@@ -24,6 +30,13 @@ describe('findAddress', () => {
     reverseGeocodeAsync.mockResolvedValue([match]);
 
     expect(await geocoder.findAddress(POSITION)).toEqual({ status: 'found', value });
+  });
+
+  it('reports no match while offline as failed', async () => {
+    getNetworkStateAsync.mockResolvedValue({ isInternetReachable: false });
+    reverseGeocodeAsync.mockResolvedValue([]);
+
+    expect(await geocoder.findAddress(POSITION)).toEqual({ status: 'failed' });
   });
 
   it.each([[[]], [[{ street: null, city: null }]]])('reports %j as empty', async (matches) => {

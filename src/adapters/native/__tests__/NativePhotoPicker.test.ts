@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -5,6 +6,7 @@ import {
 } from 'expo-image-picker';
 
 import { NativePhotoPicker } from '../NativePhotoPicker';
+import { deleteTemporaryFiles } from '../temporaryFiles';
 
 jest.mock('expo-image-picker');
 
@@ -14,13 +16,19 @@ describe.each([
   ['camera', launchCameraAsync],
   ['library', launchImageLibraryAsync],
 ])('%s', (source, launchPicker) => {
-  beforeEach(() => {
+  beforeEach(async () => {
+    await deleteTemporaryFiles();
+    const pickedFile = new File(Paths.cache, 'photo.jpg');
+    pickedFile.write('photo');
     requestCameraPermissionsAsync.mockResolvedValue({ granted: source === 'camera' });
-    launchPicker.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///photo.jpg' }] });
+    launchPicker.mockResolvedValue({ canceled: false, assets: [{ uri: pickedFile.uri }] });
   });
 
-  it('returns the URI of the photo', async () => {
-    expect(await picker.pickPhoto(source)).toEqual({ ok: true, value: 'file:///photo.jpg' });
+  it('returns the photo as a temporary file', async () => {
+    expect(await picker.pickPhoto(source)).toEqual({
+      ok: true,
+      value: 'file:///mock/cache/temporary/photo.jpg',
+    });
   });
 
   it('offers a square crop', async () => {

@@ -57,7 +57,7 @@ async function seedConnectedTracker() {
 
 it('records a link loss after a background launch, with no component mounted', async () => {
   grantPermissions();
-  Location.reverseGeocodeAsync.mockResolvedValue([]);
+  Location.reverseGeocodeAsync.mockResolvedValue([{ street: 'Mill Lane' }]);
   const connection = await seedConnectedTracker();
   AppState.currentState = 'background';
 

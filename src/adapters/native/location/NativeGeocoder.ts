@@ -1,4 +1,5 @@
 import { geocodeAsync, reverseGeocodeAsync, type LocationGeocodedAddress } from 'expo-location';
+import { getNetworkStateAsync } from 'expo-network';
 
 import type { Position } from '../../../utils/geo';
 import type { Geocoder, GeocodeResult } from '../../Geocoder';
@@ -20,6 +21,12 @@ function formatAddress(address: LocationGeocodedAddress): string {
   return [...new Set([formatStreet(address), locality])].filter(Boolean).join(', ');
 }
 
+/** Android's geocoder can return no match while offline, which says nothing about the position. */
+async function classifyMissingMatch(): Promise<GeocodeResult<never>> {
+  const { isInternetReachable } = await getNetworkStateAsync();
+  return { status: isInternetReachable ? 'empty' : 'failed' };
+}
+
 /** Android's geocoder throws in the background and without the location permission. */
 export class NativeGeocoder implements Geocoder {
   constructor(private readonly logger: Logger) {}
@@ -28,7 +35,7 @@ export class NativeGeocoder implements Geocoder {
     try {
       const [match] = await reverseGeocodeAsync({ latitude: lat, longitude: lon });
       const address = match && formatAddress(match);
-      return address ? { status: 'found', value: address } : { status: 'empty' };
+      return address ? { status: 'found', value: address } : await classifyMissingMatch();
     } catch (error) {
       this.logger.logInfo('Reverse geocoding failed', error);
       return { status: 'failed' };
@@ -38,7 +45,7 @@ export class NativeGeocoder implements Geocoder {
   async findPosition(address: string): Promise<GeocodeResult<Position>> {
     try {
       const [match] = await geocodeAsync(address);
-      if (!match) return { status: 'empty' };
+      if (!match) return await classifyMissingMatch();
       return { status: 'found', value: { lat: match.latitude, lon: match.longitude } };
     } catch (error) {
       this.logger.logInfo('Forward geocoding failed', error);
