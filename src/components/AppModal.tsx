@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { makeStyles, Overlay } from '@rneui/themed';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { brandColors } from '../theme/palette';
 
@@ -17,9 +18,11 @@ interface Props {
 export default function AppModal({ isVisible, style, children, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A modal would otherwise cover the screen that a notification opens.
+  const isScreenFocused = useIsFocused();
   return (
     <Overlay
-      isVisible={isVisible}
+      isVisible={isVisible && isScreenFocused}
       onBackdropPress={onClose}
       animationType="fade"
       statusBarTranslucent
@@ -28,12 +31,15 @@ export default function AppModal({ isVisible, style, children, onClose }: Props)
       backdropStyle={styles.scrim}
       overlayStyle={[styles.surface, style]}
     >
-      {children}
+      <View onAccessibilityEscape={onClose} style={styles.content}>
+        {children}
+      </View>
     </Overlay>
   );
 }
 
 const useStyles = makeStyles(({ palette }) => ({
+  content: { flexShrink: 1 },
   scrim: { backgroundColor: brandColors.scrim },
   surface: {
     maxHeight: '88%',

@@ -1,3 +1,4 @@
+import { useTheme } from '@rneui/themed';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useCompactLayout } from '../hooks/useCompactLayout';
 import { getTint } from '../theme/palette';
 import { radii, spacing } from '../theme/tokens';
-import { usePalette } from '../theme/usePalette';
 
 const ICONS = {
   accent: 'triangle-exclamation',
@@ -23,7 +23,9 @@ interface Props {
 }
 
 export default function Banner({ message, tone = 'accent', action }: Props): ReactElement {
-  const tint = getTint(usePalette(), tone);
+  const { mode, palette } = useTheme().theme;
+  const tint = getTint(palette, tone);
+  const backgroundColor = mode === 'light' ? palette.surface : palette.background;
   const { hasLargeText } = useCompactLayout();
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
@@ -31,9 +33,10 @@ export default function Banner({ message, tone = 'accent', action }: Props): Rea
       style={[
         styles.banner,
         !hasLargeText && styles.row,
-        { backgroundColor: tint.fill, borderColor: tint.outline },
+        { backgroundColor, borderColor: tint.outline },
       ]}
     >
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: tint.fill }]} />
       <View style={[styles.row, styles.content, !hasLargeText && styles.fill]}>
         <Icon name={ICONS[tone]} size={16} color={tint.content} />
         <AppText variant="small" style={styles.fill}>
@@ -46,7 +49,7 @@ export default function Banner({ message, tone = 'accent', action }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radii.sm, borderWidth: 1 },
+  banner: { overflow: 'hidden', borderRadius: radii.sm, borderWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { gap: spacing.md, padding: spacing.md },
   fill: { flex: 1 },

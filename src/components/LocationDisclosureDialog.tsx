@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import AppButton from './AppButton';
 import ConfirmDialog from './ConfirmDialog';
-import type { LocationDisclosure } from '../hooks/useProblemFix';
+import type { LocationDisclosure } from '../hooks/useProblemResolution';
 
 export default function LocationDisclosureDialog({
   onOpenSettings,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from './Banner';
 import LocationDisclosureDialog from './LocationDisclosureDialog';
 import { usePhoneProblem } from '../hooks/usePhoneProblem';
-import { useProblemFix } from '../hooks/useProblemFix';
+import { useProblemResolution } from '../hooks/useProblemResolution';
 import type { PhoneProblem } from '../services/phone/phoneProblems';
 
 /** Names the most serious of `problems` that holds now, with the action that fixes it. */
@@ -15,7 +15,7 @@ export default function PhoneProblemBanner({
 }): ReactElement | null {
   const { t } = useTranslation();
   const problem = usePhoneProblem(problems);
-  const { fixProblem, disclosure } = useProblemFix(problem);
+  const { startResolution, disclosure } = useProblemResolution(problem);
 
   if (!problem) return null;
   const message = t(`common.problems.${problem}`);
@@ -24,7 +24,7 @@ export default function PhoneProblemBanner({
     <>
       <Banner
         message={message}
-        action={{ label: t(`common.problemActions.${problem}`), onPress: fixProblem }}
+        action={{ label: t(`common.problemActions.${problem}`), onPress: startResolution }}
       />
       <LocationDisclosureDialog {...disclosure} />
     </>

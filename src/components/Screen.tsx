@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,9 +16,13 @@ interface Props {
 
 /** A screen with a back button and a title, below the status bar. */
 export default function Screen({ title, subtitle, headerAction, children }: Props): ReactElement {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.fill, { paddingTop: insets.top }]}>
+    <View
+      onAccessibilityEscape={navigation.goBack}
+      style={[styles.fill, { paddingTop: insets.top }]}
+    >
       <View style={styles.header}>
         <BackButton />
         <View style={styles.fill}>
@@ -27,7 +32,12 @@ export default function Screen({ title, subtitle, headerAction, children }: Prop
             </AppText>
           ) : null}
           {subtitle ? (
-            <AppText variant="caption" tone="secondary" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              tone="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+            >
               {subtitle}
             </AppText>
           ) : null}

@@ -1,13 +1,18 @@
-import { Input, makeStyles, useTheme } from '@rneui/themed';
-import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, type TextInputProps } from 'react-native';
+// The themed Input's type declares no usable `ref`.
+import { Input } from '@rneui/base';
+import { makeStyles, useTheme } from '@rneui/themed';
+import { useState, type ReactElement, type Ref } from 'react';
+import { ActivityIndicator, type TextInput, type TextInputProps } from 'react-native';
 
 import Icon, { type IconName } from './Icon';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { brandColors } from '../theme/palette';
 import { fontFamilies, MIN_TOUCH_SIZE, radii, spacing, textVariants } from '../theme/tokens';
 
+export type TextFieldHandle = TextInput & Input;
+
 interface Props extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextFieldHandle>;
   label: string;
   errorMessage?: string;
   icon?: IconName;

@@ -4,7 +4,7 @@ import { useServices } from './useServices';
 import { formatClockTime, formatUtcOffset } from '../utils/formatTime';
 import { getLocalTime } from '../utils/localTime';
 
-export type ClockTimeFormatter = (atMs: number, utcOffsetMinutes?: number) => string;
+type ClockTimeFormatter = (atMs: number, utcOffsetMinutes?: number) => string;
 
 /** The formatter adds a zone label when `utcOffsetMinutes` differs from the phone's. */
 export function useClockTimeFormatter(): ClockTimeFormatter {

@@ -16,7 +16,7 @@ export interface DiscardPrompt {
 
 export interface Form<Values> {
   values: Values;
-  wasSubmitted: boolean;
+  submitCount: number;
   discardPrompt: DiscardPrompt;
   changeValues(changes: Partial<Values>): void;
   /** Returns false once the form is closed, for a tap that lands during its exit animation. */
@@ -25,30 +25,36 @@ export interface Form<Values> {
   closeForm(action?: NavigationAction): void;
 }
 
-/** Holds a form's values, and asks before any way of leaving the screen discards edits. */
-export function useForm<Values extends object>(getInitialValues: () => Values): Form<Values> {
+/**
+ * Holds a form's values, and asks before any way of leaving the screen discards edits. While
+ * `isLocked`, as during a save that cannot be cancelled, the user cannot leave.
+ */
+export function useForm<Values extends object>(
+  getInitialValues: () => Values,
+  isLocked = false,
+): Form<Values> {
   const navigation = useNavigation();
   const [initialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
-  const [wasSubmitted, setSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isClosedRef = useRef(false);
 
-  usePreventRemove(!shallow(values, initialValues), ({ data }) => {
+  usePreventRemove(isLocked || !shallow(values, initialValues), ({ data }) => {
     if (isClosedRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    else if (!isLocked) setBlockedAction(data.action);
   });
 
   const closeForm = (action: NavigationAction = CommonActions.goBack()): void => {
     isClosedRef.current = true;
     setBlockedAction(undefined);
-    // The user may have left while a slow save was running.
+    // A notification may have opened another screen while a slow save was running.
     if (navigation.isFocused()) navigation.dispatch(action);
   };
 
   return {
     values,
-    wasSubmitted,
+    submitCount,
     discardPrompt: {
       isVisible: blockedAction !== undefined,
       onConfirm: () => {
@@ -60,7 +66,7 @@ export function useForm<Values extends object>(getInitialValues: () => Values): 
     changeValues: (changes) => setValues((current) => ({ ...current, ...changes })),
     beginSubmit: () => {
       Keyboard.dismiss();
-      setSubmitted(true);
+      setSubmitCount(submitCount + 1);
       return !isClosedRef.current;
     },
     closeForm,

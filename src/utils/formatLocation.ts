@@ -5,7 +5,7 @@ const COORDINATE_DECIMAL_COUNT = 5;
 
 type AddressedPosition = Position & { address: string | null };
 
-export function formatCoordinates({ lat, lon }: Position): string {
+function formatCoordinates({ lat, lon }: Position): string {
   return `${lat.toFixed(COORDINATE_DECIMAL_COUNT)}, ${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`;
 }
 

@@ -23,7 +23,7 @@ it('check 6: records the position of a disconnect in the History of today', asyn
 
   expect(screen.getByText('Today')).toBeOnTheScreen();
   expect(
-    screen.getByRole('button', { name: '09:01, 208 Mill Avenue, Lost connection · ±10 m' }),
+    screen.getByRole('button', { name: '09:01, 208 Mill Avenue, Lost contact · ±10 m' }),
   ).toBeOnTheScreen();
 });
 

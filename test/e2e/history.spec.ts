@@ -14,11 +14,11 @@ test('a walk with the tag adds records to History', async ({ app }) => {
 });
 
 test('Undo restores a record that was deleted with a swipe', async ({ app }) => {
-  await app.swipeRowLeft(/Connected ·/);
+  await app.swipeRowLeft(/Came in range ·/);
   await app.findText('Delete').click();
   await expect(app.findText('No records for this date')).toBeVisible();
 
   await app.pressButtons('Undo');
 
-  await expect(app.findButton(/84 Market Street, Connected ·/)).toBeVisible();
+  await expect(app.findButton(/84 Market Street, Came in range ·/)).toBeVisible();
 });

@@ -10,7 +10,7 @@ import { CONNECT_DURATION_MS } from '../fakes/FakeBleAdapter';
 const SETTLE_PASS_COUNT = 3;
 
 /** Lets queries, renders and transitions finish. The phone's clock does not move. */
-export async function settleScreen() {
+async function settleScreen() {
   for (let pass = 0; pass < SETTLE_PASS_COUNT; pass += 1) {
     await act(() => jest.advanceTimersByTimeAsync(250));
   }

@@ -13,7 +13,8 @@ import AppText from '../AppText';
 import Touchable from '../Touchable';
 
 const DURATION_MS = 4 * SECOND_MS;
-const DURATION_WITH_ACTION_MS = 8 * SECOND_MS;
+/** Leaves time to reach the action with a screen reader. */
+const DURATION_WITH_ACTION_MS = 15 * SECOND_MS;
 /** Clears a footer button and the Add button. */
 const BOTTOM_OFFSET = 84;
 
@@ -21,7 +22,7 @@ export default function ToastProvider({ children }: { children: ReactNode }): Re
   const { scheduler } = useServices();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
-  useAnnouncement(toast?.message);
+  useAnnouncement(toast?.action ? `${toast.message}. ${toast.action.label}` : toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { searchAddress, type AddressSearchErrorCode } from '../../services/geocoding/searchAddress';
-import { radii, spacing } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
+import { spacing } from '../../theme/tokens';
 import type { Position } from '../../utils/geo';
 import Banner from '../Banner';
 import TextField from '../TextField';
@@ -17,7 +16,6 @@ export default function AddressSearchField({
   onFound(position: Position): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const services = useServices();
   const [query, setQuery] = useState('');
   const [errorCode, setErrorCode] = useState<AddressSearchErrorCode | null>(null);
@@ -46,16 +44,11 @@ export default function AddressSearchField({
         autoCorrect={false}
         returnKeyType="search"
       />
-      {errorCode && (
-        <View style={[styles.error, { backgroundColor: palette.surface }]}>
-          <Banner tone="danger" message={t(`areas.errors.${errorCode}`)} />
-        </View>
-      )}
+      {errorCode && <Banner tone="danger" message={t(`areas.errors.${errorCode}`)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: spacing.xs },
-  error: { borderRadius: radii.sm },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../constants/limits';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useSettings } from '../../hooks/useSettings';
 import { brandColors } from '../../theme/palette';
 import { MIN_TOUCH_SIZE, radii } from '../../theme/tokens';
@@ -28,6 +29,7 @@ interface Props {
 export default function RadiusSlider({ radiusM, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { isShort } = useCompactLayout();
   const valueText = formatLength(radiusM, useSettings().units);
   const stepIndex = RADIUS_STEPS_M.findIndex((stepM) => stepM >= radiusM);
   // The slider restarts its gesture whenever its callback changes identity.
@@ -49,7 +51,8 @@ export default function RadiusSlider({ radiusM, onChange }: Props): ReactElement
       >
         <View aria-hidden>
           <Slider
-            allowTouchTrack
+            // On a short screen the form scrolls, and a scroll must not change the radius.
+            allowTouchTrack={!isShort}
             step={1}
             maximumValue={RADIUS_STEPS_M.length - 1}
             value={stepIndex}

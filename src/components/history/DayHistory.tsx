@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { LocationRecord, Tracker } from '../../db/schema';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useDeleteRecord } from '../../hooks/useRecords';
 import { useSettings } from '../../hooks/useSettings';
 import { buildTimeline, type TimelineRow } from '../../services/history/dayTimeline';
@@ -24,10 +25,14 @@ interface Props {
   showsMap: boolean;
 }
 
-/** One day's map and list. The map stays in view, so that choosing a row visibly marks its point. */
+/**
+ * One day's map and list. The map stays in view, so that choosing a row visibly marks its point,
+ * except at large text sizes, where the list needs the room.
+ */
 export default function DayHistory({ tracker, date, records, showsMap }: Props): ReactElement {
   const { t } = useTranslation();
   const { units } = useSettings();
+  const { hasLargeText } = useCompactLayout();
   const deleteRecord = useDeleteRecord();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
@@ -69,22 +74,30 @@ export default function DayHistory({ tracker, date, records, showsMap }: Props):
     }
   };
 
+  const map = showsMap && (
+    <View style={[styles.map, !hasLargeText && styles.sideMargins]}>
+      <RouteMap
+        tracker={tracker}
+        records={records}
+        selectedRecord={records.find(({ id }) => id === selectedId)}
+        isInteractive={!hasLargeText}
+      />
+    </View>
+  );
+
   return (
     <>
-      {showsMap && (
-        <View style={styles.map}>
-          <RouteMap
-            tracker={tracker}
-            records={records}
-            selectedRecord={records.find(({ id }) => id === selectedId)}
-          />
-        </View>
-      )}
+      {!hasLargeText && map}
       <FlatList
         data={rows}
         windowSize={5}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={<DaySummary date={date} records={records} />}
+        contentContainerStyle={styles.sideMargins}
+        ListHeaderComponent={
+          <>
+            {hasLargeText && map}
+            <DaySummary date={date} records={records} />
+          </>
+        }
         ListHeaderComponentStyle={styles.summary}
         renderItem={({ item, index }) => {
           const ends = { isFirst: index === 0, isLast: index === rows.length - 1 };
@@ -100,8 +113,8 @@ export default function DayHistory({ tracker, date, records, showsMap }: Props):
 }
 
 const styles = StyleSheet.create({
-  map: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  list: { paddingHorizontal: spacing.lg },
+  map: { paddingBottom: spacing.sm },
+  sideMargins: { paddingHorizontal: spacing.lg },
   summary: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   gapRow: { flexDirection: 'row' },
 });

@@ -35,10 +35,16 @@ interface Props {
   /** Oldest first, and not empty. */
   records: LocationRecord[];
   selectedRecord: LocationRecord | undefined;
+  isInteractive: boolean;
 }
 
 /** A day's route. The pin marks `selectedRecord`, or else the newest record. */
-export default function RouteMap({ tracker, records, selectedRecord }: Props): ReactElement {
+export default function RouteMap({
+  tracker,
+  records,
+  selectedRecord,
+  isInteractive,
+}: Props): ReactElement {
   const shapes = useMemo(() => {
     const accuracyCircles = selectedRecord
       ? [buildCircleShape(selectedRecord, selectedRecord.accuracyM, brandColors.blue)]
@@ -48,7 +54,7 @@ export default function RouteMap({ tracker, records, selectedRecord }: Props): R
   const position = selectedRecord ?? records.at(-1);
   return (
     <MapCard
-      isInteractive
+      isInteractive={isInteractive}
       focus={
         selectedRecord
           ? [{ ...selectedRecord, radiusM: Math.max(SELECTION_RADIUS_M, selectedRecord.accuracyM) }]

@@ -118,12 +118,7 @@ export default function AppMap({
         />
       )}
       {!isLoaded && (
-        <SchematicMap
-          viewport={viewport}
-          shapes={isUnavailable ? shapes : NO_SHAPES}
-          markers={allMarkers}
-          onPress={onPress}
-        />
+        <SchematicMap viewport={viewport} shapes={shapes} markers={allMarkers} onPress={onPress} />
       )}
       {isUnavailable && (
         <View style={[styles.notice, { bottom: bottomInset + spacing.sm }]}>

@@ -12,7 +12,7 @@ export interface MapSize {
   height: number;
 }
 
-export interface MapPadding {
+interface MapPadding {
   top: number;
   bottom: number;
   horizontal: number;

@@ -4,7 +4,7 @@ import type { Feature, LineString, Point, Polygon } from 'geojson';
 import { brandColors } from '../../theme/palette';
 import { convertToCoordinates, type Position } from '../../utils/geo';
 
-export interface ShapeProperties {
+interface ShapeProperties {
   kind: 'circle' | 'route' | 'gap' | 'point';
   color: string;
   strokeColor?: string;

@@ -3,7 +3,6 @@ import type { Group } from '../../utils/groups';
 
 /** A larger group shows one avatar fewer, and a count in the last slot. */
 export const MAX_PIN_SLOT_COUNT = 4;
-const PIN_HEIGHT = MIN_TOUCH_SIZE + 8;
 
 interface ScreenPoint {
   x: number;
@@ -17,7 +16,7 @@ function getGroupWidth(group: unknown[]): number {
 function doGroupsOverlap(first: Group<ScreenPoint>, second: Group<ScreenPoint>): boolean {
   return (
     Math.abs(first[0].x - second[0].x) < (getGroupWidth(first) + getGroupWidth(second)) / 2 &&
-    Math.abs(first[0].y - second[0].y) < PIN_HEIGHT
+    Math.abs(first[0].y - second[0].y) < MIN_TOUCH_SIZE
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePhoneProblem } from '../../hooks/usePhoneProblem';
-import { useProblemFix } from '../../hooks/useProblemFix';
+import { useProblemResolution } from '../../hooks/useProblemResolution';
 import { BLUETOOTH_PROBLEMS, LOCATION_PROBLEMS } from '../../services/phone/phoneProblems';
 import ListRow from '../ListRow';
 import LocationDisclosureDialog from '../LocationDisclosureDialog';
@@ -24,7 +24,7 @@ export default function PermissionRow({ kind }: { kind: keyof typeof PERMISSIONS
   const { t } = useTranslation();
   const { icon, grantedState, problems } = PERMISSIONS[kind];
   const problem = usePhoneProblem(problems);
-  const { fixProblem, disclosure } = useProblemFix(problem);
+  const { startResolution, disclosure } = useProblemResolution(problem);
   const stateText = t(`settings.permissionStates.${problem ?? grantedState}`);
   return (
     <>
@@ -33,7 +33,7 @@ export default function PermissionRow({ kind }: { kind: keyof typeof PERMISSIONS
         leading={<RowIcon name={icon} />}
         trailing={<Pill label={stateText} tone={problem ? 'accent' : 'success'} />}
         trailingLabel={stateText}
-        onPress={fixProblem}
+        onPress={startResolution}
       />
       <LocationDisclosureDialog {...disclosure} />
     </>

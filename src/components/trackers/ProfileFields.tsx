@@ -19,12 +19,12 @@ const PRESETS_PER_ROW = 6;
 
 interface Props {
   profile: TrackerProfile;
-  wasSubmitted: boolean;
+  submitCount: number;
   onChange(changes: Partial<TrackerProfile>): void;
 }
 
 /** The avatar and name fields that naming and editing a tracker share. */
-export default function ProfileFields({ profile, wasSubmitted, onChange }: Props): ReactElement {
+export default function ProfileFields({ profile, submitCount, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -37,7 +37,7 @@ export default function ProfileFields({ profile, wasSubmitted, onChange }: Props
         <NameField
           name={profile.name}
           placeholder={t('devices.profile.namePlaceholder')}
-          wasSubmitted={wasSubmitted}
+          submitCount={submitCount}
           onChange={(name) => onChange({ name })}
         />
         <View style={styles.suggestions}>
@@ -94,6 +94,7 @@ const useStyles = makeStyles(({ palette }) => ({
     marginTop: spacing.xs,
   },
   chip: {
+    marginVertical: spacing.xs,
     paddingVertical: 6,
     paddingHorizontal: spacing.lg,
     backgroundColor: palette.surface,

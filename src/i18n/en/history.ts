@@ -6,7 +6,7 @@ export const history = {
   dayWithRecords: '{{date}}, has records',
   recordCount_one: '1 record',
   recordCount_other: '{{count}} records',
-  sources: { connect: 'Connected', disconnect: 'Lost connection', periodic: 'On the move' },
+  sources: { connect: 'Came in range', disconnect: 'Lost contact', periodic: 'On the move' },
   run: 'In and out of range · {{count}} records',
   gap: 'Not seen for {{duration}}',
   deleteRecord: 'Delete record',

@@ -10,10 +10,10 @@ export const notify = {
   modeHints: {
     left_behind: 'For keys and bags: when you walk away without it',
     out_of_range: 'For pets and people: after a minute without contact, anywhere',
-    never: 'It still remembers where it was last seen',
+    never: 'Its last location is still saved',
   },
   noSafeArea: 'Add a safe area, such as home, where leaving things behind is fine.',
-  safeAreas: 'Silent in: {{names}}',
+  safeAreas: 'No alert in your safe areas: {{names}}',
   needsLink: 'This alert works only once the tracker is connected.',
   notificationsOff: 'Notifications are off in Settings, so alerts only reach the Inbox.',
   needsAlarms: 'This alert can be minutes late unless you allow Alarms & reminders.',
@@ -25,5 +25,5 @@ export const notify = {
   backInRangeSummary: 'When it is back',
   ringPhone: 'Ring my phone',
   ringPhoneHint: 'Press the tracker’s button twice',
-  lowBattery: 'You are always told when the battery is low.',
+  lowBattery: 'While it is connected, a low battery alerts you too.',
 } as const;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useAreaForm } from './useAreaForm';
 import AppButton from '../../components/AppButton';
@@ -21,6 +22,7 @@ import ScreenBody from '../../components/ScreenBody';
 import SegmentedControl from '../../components/SegmentedControl';
 import SwitchRow from '../../components/SwitchRow';
 import { AREA_TRIGGERS } from '../../db/schema';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import type { TrackerScreenProps } from '../../navigation/routes';
 import { LOCATION_PROBLEMS } from '../../services/phone/phoneProblems';
 import type { Position } from '../../utils/geo';
@@ -34,9 +36,12 @@ export default function EditAreaScreen({
   const form = useAreaForm({ tracker, area, startsSafe });
   const { values, changeValues } = form;
   const setCenter = (center: Position): void => changeValues({ center });
+  const { isShort, hasLargeText } = useCompactLayout();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasRoomForFooter = !hasLargeText && !(isShort && isKeyboardVisible);
   const triggerLabel = t('areas.editor.trigger', { name: tracker.name });
 
-  const footer = (
+  const buttons = (
     <ButtonRow>
       {area && (
         <DestructiveButton
@@ -58,11 +63,11 @@ export default function EditAreaScreen({
       </MapToolbar>
       <AreaEditorMap center={values.center} radiusM={values.radiusM} onCenterChange={setCenter} />
       <MapPanel style={styles.panel}>
-        <ScreenBody footer={footer}>
+        <ScreenBody footer={hasRoomForFooter && buttons}>
           <NameField
             name={values.name}
             placeholder={t('areas.editor.namePlaceholder')}
-            wasSubmitted={form.wasSubmitted}
+            submitCount={form.submitCount}
             onChange={(name) => changeValues({ name })}
           />
           <RadiusSlider
@@ -87,6 +92,7 @@ export default function EditAreaScreen({
             />
           </Card>
           <PhoneProblemBanner problems={LOCATION_PROBLEMS} />
+          {!hasRoomForFooter && buttons}
         </ScreenBody>
       </MapPanel>
       <DiscardDialog {...form.discardPrompt} />

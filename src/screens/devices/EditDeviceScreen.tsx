@@ -28,7 +28,7 @@ export default function EditDeviceScreen({
         >
           <ProfileFields
             profile={form.values}
-            wasSubmitted={form.wasSubmitted}
+            submitCount={form.submitCount}
             onChange={form.changeValues}
           />
           <View style={styles.removal}>

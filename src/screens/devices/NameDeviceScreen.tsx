@@ -33,7 +33,7 @@ export default function NameDeviceScreen({ route }: ScreenProps<'NameDevice'>): 
         >
           <ProfileFields
             profile={form.values}
-            wasSubmitted={form.wasSubmitted}
+            submitCount={form.submitCount}
             onChange={form.changeValues}
           />
         </ScreenBody>

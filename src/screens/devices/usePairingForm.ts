@@ -17,13 +17,20 @@ interface PairingForm extends Form<TrackerProfile> {
 
 export function usePairingForm(hardwareId: string): PairingForm {
   const { adapters, pairing } = useServices();
-  const form = useForm<TrackerProfile>(() => ({ name: '', avatarPreset: 'keys', photo: null }));
+  const [isPairing, setPairing] = useState(false);
+  const form = useForm<TrackerProfile>(
+    () => ({ name: '', avatarPreset: 'keys', photo: null }),
+    isPairing,
+  );
   const [errorCode, setErrorCode] = useState<PairingForm['errorCode']>(null);
 
-  const { runAction: pairTracker, isRunning: isPairing } = useAction(async () => {
+  const { runAction: pairTracker } = useAction(async () => {
     if (!form.beginSubmit()) return;
     setErrorCode(null);
-    const result = await pairing.pairTracker(hardwareId, form.values);
+    setPairing(true);
+    const result = await pairing
+      .pairTracker(hardwareId, form.values)
+      .finally(() => setPairing(false));
     if (!result.ok) {
       if (result.code !== 'name_empty' && result.code !== 'name_too_long')
         setErrorCode(result.code);

@@ -145,11 +145,11 @@ export const SCREEN_STATES = [
     history: [KEYS, 'History'],
     'history-selected': [KEYS, 'History', RECORD_ROW],
     'history-month': [KEYS, 'History', /^Choose a date/],
-    'history-swiped': [KEYS, 'History', (app) => app.swipeRowLeft(/Connected ·/)],
+    'history-swiped': [KEYS, 'History', (app) => app.swipeRowLeft(/Came in range ·/)],
     'history-undo': [
       KEYS,
       'History',
-      (app) => app.swipeRowLeft(/Connected ·/),
+      (app) => app.swipeRowLeft(/Came in range ·/),
       runInPage(() => simulator.skipTime(-3_600_000)),
       (app) => app.findText('Delete').click(),
     ],

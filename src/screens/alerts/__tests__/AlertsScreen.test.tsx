@@ -83,3 +83,12 @@ it('explains a notification whose tracker has been removed', async () => {
 
   expect(screen.getByText('This tracker was removed')).toBeOnTheScreen();
 });
+
+it('hides an open sheet when a notification opens a tracker', async () => {
+  const { phone, tracker } = await renderWithTracker();
+  await pressButtons('Settings', 'Appearance, Dark');
+
+  await applyChange(() => phone.notifier.tapNotification({ id: 'alert-1', trackerId: tracker.id }));
+
+  expect(screen.queryByText('System', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});

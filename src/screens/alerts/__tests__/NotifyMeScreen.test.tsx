@@ -41,7 +41,7 @@ it('offers to add the first safe area', async () => {
   enterText('Name', 'Home');
   await pressButtons('Save');
 
-  expect(screen.getByText('Silent in: Home')).toBeOnTheScreen();
+  expect(screen.getByText('No alert in your safe areas: Home')).toBeOnTheScreen();
 });
 
 it('says that a Nearby tracker must connect before the alert works', async () => {

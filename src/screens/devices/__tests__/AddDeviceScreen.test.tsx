@@ -109,3 +109,12 @@ it('shows "Not reported" for the battery, serial and firmware that a tag lacks',
 
   expect(screen.getAllByText('Not reported')).toHaveLength(3);
 });
+
+it('offers no Discard while a pairing is in progress', async () => {
+  await openAddDevice();
+
+  await pressButtons(/^iTAG/, 'Use the name Keys', 'Save', 'Back');
+
+  expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
+  expect(screen.getByText('Connecting…')).toBeOnTheScreen();
+});

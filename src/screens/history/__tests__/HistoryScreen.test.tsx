@@ -82,11 +82,11 @@ it('expands a collapsed run of reconnects', async () => {
     { source: 'connect' },
     { source: 'disconnect' },
   ]);
-  expect(screen.queryByText(/^Lost connection/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/^Lost contact/)).not.toBeOnTheScreen();
 
   await pressButtons(/In and out of range · 4 records/);
 
-  expect(screen.getAllByText(/^Lost connection/)).toHaveLength(2);
+  expect(screen.getAllByText(/^Lost contact/)).toHaveLength(2);
 });
 
 it('keeps a record from 01:00 on 1 June in UTC+13 on that date and time in UTC+8', async () => {

@@ -11,14 +11,14 @@ export interface LocationDisclosure {
   onCancel(): void;
 }
 
-interface ProblemFix {
+interface ProblemResolution {
   /** Opens the app's system settings when there is no problem, or none that can be fixed. */
-  fixProblem(): void;
+  startResolution(): void;
   /** Precedes the prompt for background location, as the app stores require. */
   disclosure: LocationDisclosure;
 }
 
-export function useProblemFix(problem: PhoneProblem | undefined): ProblemFix {
+export function useProblemResolution(problem: PhoneProblem | undefined): ProblemResolution {
   const { adapters, phone } = useServices();
   const [isDisclosureVisible, setDisclosureVisible] = useState(false);
 
@@ -34,7 +34,7 @@ export function useProblemFix(problem: PhoneProblem | undefined): ProblemFix {
   });
 
   return {
-    fixProblem:
+    startResolution:
       problem === 'background_location_refused' ? () => setDisclosureVisible(true) : resolveProblem,
     disclosure: {
       isVisible: isDisclosureVisible,
