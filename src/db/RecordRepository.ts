@@ -74,12 +74,12 @@ export class RecordRepository {
     this.database.delete(records).where(eq(records.id, id)).run();
   }
 
-  /** Deletes up to `batchSize` records older than `cutoffMs` and returns their count. */
+  /** Deletes up to `batchSize` records last confirmed before `cutoffMs` and returns their count. */
   deleteRecordsBefore(cutoffMs: number, batchSize: number): number {
     const batch = this.database
       .select({ sequence: records.sequence })
       .from(records)
-      .where(lt(records.recordedAt, cutoffMs))
+      .where(and(lt(records.recordedAt, cutoffMs), lt(records.confirmedAt, cutoffMs)))
       .limit(batchSize);
     return this.database.delete(records).where(inArray(records.sequence, batch)).run().changes;
   }

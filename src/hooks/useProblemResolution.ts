@@ -19,7 +19,7 @@ interface ProblemResolution {
 }
 
 export function useProblemResolution(problem: PhoneProblem | undefined): ProblemResolution {
-  const { adapters, phone } = useServices();
+  const { adapters, phoneService } = useServices();
   const [isDisclosureVisible, setDisclosureVisible] = useState(false);
 
   const { runAction: openSettings } = useAction(() => {
@@ -29,7 +29,7 @@ export function useProblemResolution(problem: PhoneProblem | undefined): Problem
   const { runAction: resolveProblem } = useAction(() => {
     setDisclosureVisible(false);
     return problem && problem !== 'bluetooth_unsupported'
-      ? phone.resolveProblem(problem)
+      ? phoneService.resolveProblem(problem)
       : openSettings();
   });
 

@@ -38,7 +38,7 @@ export interface Services extends ServiceContext {
   connections: ConnectionManager;
   history: HistoryService;
   pairing: PairingService;
-  phone: PhoneService;
+  phoneService: PhoneService;
   position: PositionService;
   retention: RetentionService;
   settings: SettingsService;
@@ -53,7 +53,7 @@ export interface Services extends ServiceContext {
 export async function createServices(adapters: Adapters): Promise<Services> {
   const context = await createServiceContext(adapters);
   const settings = new SettingsService(context, await loadPreferences(adapters.keyValueStorage));
-  const phone = new PhoneService(context);
+  const phoneService = new PhoneService(context);
   const trackerCache = new TrackerCache(context);
   const scans = new ScanCoordinator(context);
   const connections = new ConnectionManager(context, trackerCache);
@@ -90,7 +90,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   ];
   for (const subscriber of subscribers) subscriber.subscribeToEvents();
   separations.restoreSeparations();
-  phone.startMonitoring();
+  phoneService.startMonitoring();
 
   return {
     ...context,
@@ -100,7 +100,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     connections,
     history: new HistoryService(context),
     pairing: new PairingService(context, connections),
-    phone,
+    phoneService,
     position,
     retention: new RetentionService(context),
     settings,

@@ -150,7 +150,6 @@ export class FakeBleAdapter implements BleAdapter {
 
   pressButton(hardwareId: string): void {
     const tag = this.getTag(hardwareId);
-    tag.alertLevel = 0;
     if (tag.hasButton && this.isConnected(hardwareId))
       this.connections.get(hardwareId)?.listener?.onButtonPress();
   }

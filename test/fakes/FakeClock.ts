@@ -10,7 +10,7 @@ interface Timer {
   callback: () => void;
 }
 
-export async function flushMicrotasks(): Promise<void> {
+async function flushMicrotasks(): Promise<void> {
   for (let index = 0; index < MICROTASK_FLUSH_COUNT; index += 1) await Promise.resolve();
 }
 

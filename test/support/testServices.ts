@@ -59,12 +59,14 @@ export async function advanceUntilSettled<Value>(phone: TestPhone, promise: Prom
   return promise;
 }
 
-/** Runs the location task with one fix in a runtime of its own, which ends 2 s after the task. */
-export async function runHeadlessTask(phone: TestPhone, fixOverrides?: Partial<Fix>) {
+/** Runs the location task in a runtime of its own, which ends 2 s after the task. */
+export async function runHeadlessTask(phone: TestPhone, ...fixOverrides: Partial<Fix>[]) {
   phone.lifecycle.setAppState('headless');
   const services = await createServices(phone);
-  const fix = phone.location.buildFix(fixOverrides);
-  await advanceUntilSettled(phone, services.backgroundTask.processFixes([fix]));
+  const fixes = (fixOverrides.length > 0 ? fixOverrides : [{}]).map((overrides) =>
+    phone.location.buildFix(overrides),
+  );
+  await advanceUntilSettled(phone, services.backgroundTask.processFixes(fixes));
   await phone.clock.advanceTime(2000);
   phone.terminateApp({ keepsLinks: true });
   return services;

@@ -16,13 +16,13 @@ interface Onboarding {
 }
 
 export function useOnboarding(): Onboarding {
-  const { phone, phoneStore, settings } = useServices();
+  const { phoneService, phoneStore, settings } = useServices();
   const [visitedPages, setVisitedPages] = useState<OnboardingPage[]>([]);
   const page = visitedPages.at(-1) ?? 'welcome';
   const isPermissionPage = page !== 'welcome' && page !== 'accuracy';
 
   const { runAction: leavePage } = useAction(async (answer: 'accept' | 'skip') => {
-    if (isPermissionPage && answer === 'accept') await phone.requestPermission(page);
+    if (isPermissionPage && answer === 'accept') await phoneService.requestPermission(page);
     // The system offers "always" only after "while in use" has been granted.
     const hasLocation = phoneStore.getState().permissions.location === 'granted';
     const nextPage = ONBOARDING_PAGES.slice(ONBOARDING_PAGES.indexOf(page) + 1).find(

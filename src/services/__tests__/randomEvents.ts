@@ -66,7 +66,7 @@ const EVENT_HANDLERS: Record<string, (context: EventContext) => unknown> = {
   togglePermission: ({ phone: { permissions }, services, selectOption }) => {
     const kind = selectOption(['location', 'backgroundLocation', 'notifications']);
     permissions.current[kind] = permissions.current[kind] === 'granted' ? 'blocked' : 'granted';
-    return services.phone.refreshPermissions();
+    return services.phoneService.refreshPermissions();
   },
   pairTracker: ({ services, hardwareId }) =>
     services.pairing.pairTracker(hardwareId, {

@@ -127,7 +127,7 @@ export class OutOfRangeRule implements SeparationRule {
   }
 
   private raiseAlert(separation: Separation): void {
-    const { adapters, events, repositories } = this.context;
+    const { adapters, events, phoneStore, repositories } = this.context;
     const { id, kind, trackerId, recordId, lastContactAt } = separation;
     // The deadline is in the future when the clock was set back.
     const at = Math.min(lastContactAt + CONTACT_TIMEOUT_MS, adapters.clock.getNowMs());
@@ -135,7 +135,10 @@ export class OutOfRangeRule implements SeparationRule {
       repositories.separations.deleteSeparationOfTracker(trackerId);
       this.alerts.insertAlert({ id, kind, trackerId, recordId, at });
     });
-    if (separation.isNotificationScheduled) events.emitEvent('dataChanged', ['alerts']);
+    // An inexact alarm may still be minutes away, so the notification is shown in its place.
+    const { canScheduleExactAlarms } = phoneStore.getState().permissions;
+    if (separation.isNotificationScheduled && canScheduleExactAlarms)
+      events.emitEvent('dataChanged', ['alerts']);
     else this.alerts.announceAlert(id);
   }
 }

@@ -5,6 +5,7 @@ import type { LocationRecord, Separation } from '../../db/schema';
 import type { PositionService } from '../location/PositionService';
 import { BLUETOOTH_PROBLEMS, findPhoneProblem } from '../phone/phoneProblems';
 import type { ServiceContext } from '../runtime/ServiceContext';
+import { isTrackedUntil } from '../tracking/recordPolicy';
 
 /** Advertisements reach farther than a link, so a departing tag is still heard for a while. */
 const STEADY_CONTACT_DURATION_MS = 60 * SECOND_MS;
@@ -78,7 +79,7 @@ export class SeparationMonitor {
   }
 
   private handleSighting(trackerId: string): void {
-    const { phoneStore, scheduler } = this.context;
+    const { phoneStore, repositories, scheduler } = this.context;
     if (!this.seriesByTrackerId.has(trackerId)) return;
     // A headless run opens no link and soon stops scanning, so later silence is no evidence.
     if (phoneStore.getState().appState === 'headless') return this.endSeparation(trackerId);
@@ -88,17 +89,19 @@ export class SeparationMonitor {
     if (series && nowMs - series.lastAtMs < MIN_SIGHTING_INTERVAL_MS) return;
     const firstAtMs =
       series && nowMs - series.lastAtMs <= MAX_SIGHTING_GAP_MS ? series.firstAtMs : nowMs;
-    if (nowMs - firstAtMs >= STEADY_CONTACT_DURATION_MS) return this.endSeparation(trackerId);
+    const separation = repositories.separations.findSeparationOfTracker(trackerId);
+    // A pet can linger at the edge of range before it leaves, so `out_of_range` needs a reconnect.
+    const isSteadyContact =
+      separation?.kind === 'left_behind' && nowMs - firstAtMs >= STEADY_CONTACT_DURATION_MS;
+    if (!separation || isSteadyContact) return this.endSeparation(trackerId);
 
     this.seriesByTrackerId.set(trackerId, { firstAtMs, lastAtMs: nowMs });
-    this.restartSeparation(trackerId);
+    this.restartSeparation(separation);
   }
 
-  /** Measures the separation from the current time and position, unless it has already alerted. */
-  private restartSeparation(trackerId: string): void {
+  /** Measures the separation from the current time and position. */
+  private restartSeparation(separation: Separation): void {
     const { separations } = this.context.repositories;
-    const separation = separations.findSeparationOfTracker(trackerId);
-    if (!separation) return this.endSeparation(trackerId);
     const contactColumns = this.buildContactColumns();
     separations.updateSeparation(separation.id, contactColumns);
     this.rules[separation.kind].startWatch({ ...separation, ...contactColumns });
@@ -117,9 +120,10 @@ export class SeparationMonitor {
     const { separations } = this.context.repositories;
     const separation = separations.findSeparationOfTracker(record.trackerId);
     if (!separation) return;
+    const isRecordCurrent = isTrackedUntil(record, separation.lastContactAt);
     separations.updateSeparation(separation.id, {
       recordId: record.id,
-      origin: separation.origin ?? getMeasuredPosition(record),
+      origin: separation.origin ?? (isRecordCurrent ? getMeasuredPosition(record) : null),
     });
   }
 

@@ -7,7 +7,7 @@ export type AlertContent = Pick<
   'kind' | 'trackerName' | 'areaName' | 'batteryPct' | 'location'
 >;
 
-export interface AlertText {
+interface AlertText {
   title: string;
   body: string;
 }

@@ -8,7 +8,7 @@ import type { PositionService } from '../location/PositionService';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
 export type AreaDraft = Pick<Area, 'name' | 'lat' | 'lon' | 'radiusM' | 'trigger' | 'isSafe'>;
-export type AreaSaveResult = Result<null, NameErrorCode | 'limit_reached' | 'area_removed'>;
+type AreaSaveResult = Result<null, NameErrorCode | 'limit_reached' | 'area_removed'>;
 
 function parseDraft({
   name,

@@ -9,7 +9,7 @@ const CONFIRMATION_DURATION_MS = 30 * SECOND_MS;
 const CONFIRMATION_DISTANCE_M = 25;
 
 /** `suspected` is reported once, for the first fix on the other side of a boundary. */
-export type CrossingProgress = 'none' | 'suspected' | 'confirmed';
+type CrossingProgress = 'none' | 'suspected' | 'confirmed';
 
 interface PendingCrossing {
   fromState: Area['lastState'];

@@ -3,7 +3,7 @@ import { computeDistanceM, type Position } from '../../utils/geo';
 
 const HYSTERESIS_M = 30;
 
-export type AreaState = Area['lastState'];
+type AreaState = Area['lastState'];
 
 /** Between the radius and the radius plus `HYSTERESIS_M`, the area keeps its `lastState`. */
 export function computeAreaState(

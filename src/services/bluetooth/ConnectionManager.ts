@@ -1,6 +1,12 @@
 import { ConnectBackoff } from './ConnectBackoff';
 import { GracePeriods } from './GracePeriods';
-import { MAX_LINK_COUNT, planLinks, type LinkCandidate } from './linkPlan';
+import {
+  hasLinkPriority,
+  hasPermanentSlot,
+  MAX_LINK_COUNT,
+  planLinks,
+  type LinkCandidate,
+} from './linkPlan';
 import { LinkPool } from './LinkPool';
 import type { BleLink, ConnectMode } from '../../adapters/BleAdapter';
 import { SECOND_MS } from '../../constants/time';
@@ -14,10 +20,6 @@ import type { TrackerCache } from '../trackers/TrackerCache';
 
 /** How long one adoption may delay the other trackers. It can still complete afterwards. */
 const ADOPTION_TIMEOUT_MS = 10 * SECOND_MS;
-
-function hasLinkPriority({ separationMode }: Tracker): boolean {
-  return separationMode === 'left_behind' || separationMode === 'out_of_range';
-}
 
 /** Keeps paired trackers connected, within `MAX_LINK_COUNT`. */
 export class ConnectionManager {
@@ -65,6 +67,10 @@ export class ConnectionManager {
     if (selectStatus(this.context.trackerStore.getState(), trackerId) !== 'nearby') return;
     this.requestedTrackerId = trackerId;
     this.backoff.clearFailures(trackerId);
+    // Android's pending connect is slow, so a direct one replaces it.
+    const hardwareId = this.trackerCache.findById(trackerId)?.hardwareId;
+    if (hardwareId && this.pool.getSlotState(hardwareId) === 'pending')
+      await this.pool.closeLink(hardwareId, 'released');
     this.queueUpdate();
   }
 
@@ -144,16 +150,16 @@ export class ConnectionManager {
   private async ensureFreeSlot(): Promise<void> {
     const getReleaseCost = (hardwareId: string): number => {
       const tracker = this.trackerCache.findByHardwareId(hardwareId);
-      if (!tracker || !this.isTagConnected(hardwareId)) return 0;
-      if (this.isRinging(tracker.id)) return 3;
-      return hasLinkPriority(tracker) ? 2 : 1;
+      if (!tracker) return 0;
+      if (this.isRinging(tracker.id)) return 4;
+      return (hasLinkPriority(tracker) ? 2 : 0) + (this.isTagConnected(hardwareId) ? 1 : 0);
     };
     const hardwareIds = this.pool.listHardwareIds();
-    const [cheapestId] = hardwareIds.sort(
+    const [lowestPriorityId] = hardwareIds.sort(
       (first, second) => getReleaseCost(first) - getReleaseCost(second),
     );
-    if (cheapestId && hardwareIds.length >= MAX_LINK_COUNT)
-      await this.pool.closeLink(cheapestId, 'released');
+    if (lowestPriorityId && hardwareIds.length >= MAX_LINK_COUNT)
+      await this.pool.closeLink(lowestPriorityId, 'released');
   }
 
   private queueUpdate(): void {
@@ -214,7 +220,9 @@ export class ConnectionManager {
         tracker.isBackInRangeAlertOn ||
         this.gracePeriods.wasRinging(tracker.id),
       isHeard: selectStatus(this.context.trackerStore.getState(), tracker.id) === 'nearby',
-      isExpected: this.gracePeriods.isActive(tracker.id),
+      isSlotReserved:
+        this.gracePeriods.isActive(tracker.id) ||
+        hasPermanentSlot(tracker, this.trackerCache.listTrackers()),
       isRequested: this.requestedTrackerId === tracker.id,
       lastSeenAt: tracker.lastSeenAt ?? 0,
     };

@@ -6,7 +6,7 @@ import type { ServiceContext } from '../runtime/ServiceContext';
 /** Bounds a read, a write or a disconnect, which the platform may never settle. */
 export const OPERATION_TIMEOUT_MS = 5 * SECOND_MS;
 
-export type SlotState = ConnectMode | 'connected' | 'closing';
+type SlotState = ConnectMode | 'connected' | 'closing';
 
 interface Slot {
   state: SlotState;
@@ -14,7 +14,7 @@ interface Slot {
   closePromise?: Promise<void>;
 }
 
-export interface LinkPoolListener {
+interface LinkPoolListener {
   onLinkClosed(hardwareId: string, reason: LinkCloseReason): void;
   onSlotFreed(): void;
   onButtonPress(hardwareId: string): void;

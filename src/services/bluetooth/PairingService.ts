@@ -17,7 +17,7 @@ export type PairingErrorCode =
   | 'unsupported_device'
   | 'pairing_failed';
 
-export type PairingResult = Result<Tracker, PairingErrorCode>;
+type PairingResult = Result<Tracker, PairingErrorCode>;
 
 type TagDetails = Pick<Tracker, 'hardwareId' | 'batteryPct' | 'serial' | 'firmware' | 'hasButton'>;
 

@@ -37,7 +37,7 @@ export class PresenceMonitor {
     });
     events.addListener('phoneStateChanged', () => this.handlePhoneState());
     events.addListener('trackerAdded', () => this.updateScanRequest());
-    events.addListener('trackerRemoved', ({ id }) => this.forgetTracker(id));
+    events.addListener('trackerRemoved', ({ id }) => this.removeTrackerState(id));
     scheduler.scheduleRepeatingTask(LAST_SEEN_FLUSH_INTERVAL_MS, () => {
       for (const { id } of this.trackerCache.listTrackers()) {
         if (this.getStatus(id) === 'connected') this.markSeen(id);
@@ -86,7 +86,7 @@ export class PresenceMonitor {
     events.emitEvent('statusChanged', { trackerId, status, previousStatus, isResumed });
   }
 
-  private forgetTracker(trackerId: string): void {
+  private removeTrackerState(trackerId: string): void {
     const { trackerStore } = this.context;
     this.cancelNearbyTimeout(trackerId);
     const statusById = { ...trackerStore.getState().statusById };

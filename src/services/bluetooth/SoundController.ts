@@ -11,7 +11,7 @@ const STOP_RETRY_DELAY_MS = 2 * SECOND_MS;
 const HIGH_ALERT: AlertLevel = 2;
 const NO_ALERT: AlertLevel = 0;
 
-export type SoundResult = Result<null, 'sound_failed'>;
+type SoundResult = Result<null, 'sound_failed'>;
 
 /** Rings tags, and makes sure that none is left ringing. */
 export class SoundController {

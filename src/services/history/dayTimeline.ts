@@ -1,10 +1,13 @@
 import { isGap } from './dayRoute';
+import { MINUTE_MS } from '../../constants/time';
 import type { LocationRecord } from '../../db/schema';
 import { computeDistanceM } from '../../utils/geo';
 import { getLastItem, groupConsecutive, type Group } from '../../utils/groups';
 import { RECORD_PERIOD_MS } from '../tracking/recordPolicy';
 
 const MIN_COLLAPSED_RUN_LENGTH = 4;
+/** A longer absence is worth its own row. */
+const MAX_GAP_WITHIN_RUN_MS = 15 * MINUTE_MS;
 const SAME_POSITION_DISTANCE_M = 50;
 
 /** A `run` stands for repeated reconnects at one position, and `record` is its newest record. */
@@ -13,8 +16,10 @@ export type TimelineRow =
   | { kind: 'run'; key: string; record: LocationRecord; recordCount: number; isExpanded: boolean }
   | { kind: 'gap'; key: string; durationMs: number };
 
-function continuesRun(record: LocationRecord, [first]: Group<LocationRecord>): boolean {
+function continuesRun(record: LocationRecord, run: Group<LocationRecord>): boolean {
+  const [first] = run;
   return (
+    record.recordedAt - getLastItem(run).confirmedAt <= MAX_GAP_WITHIN_RUN_MS &&
     first.source !== 'periodic' &&
     record.source !== 'periodic' &&
     computeDistanceM(first, record) <= Math.max(SAME_POSITION_DISTANCE_M, record.accuracyM)

@@ -8,7 +8,7 @@ export const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 const JUMP_DISTANCE_M = 100;
 const SPEED_TOLERANCE_FACTOR = 2;
 
-export type FixVerdict = 'accepted' | 'stale' | 'inaccurate' | 'out_of_order' | 'unconfirmed_jump';
+type FixVerdict = 'accepted' | 'stale' | 'inaccurate' | 'out_of_order' | 'unconfirmed_jump';
 
 export interface FixFilterState {
   lastAccepted: Fix;

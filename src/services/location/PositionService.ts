@@ -3,6 +3,7 @@ import { computeCertainDistanceM, FixFilter, MAX_FIX_AGE_MS } from './FixFilter'
 import type { Fix } from '../../adapters/LocationProvider';
 import { SECOND_MS } from '../../constants/time';
 import type { ServiceContext } from '../runtime/ServiceContext';
+import { isCoarseRepeat } from '../tracking/recordPolicy';
 
 /** Two update intervals. */
 const FRESH_FIX_AGE_MS = 30 * SECOND_MS;
@@ -30,7 +31,8 @@ export class PositionService {
     const verdict = this.filter.evaluateFix(fix, adapters.clock.getNowMs());
     if (verdict !== 'accepted') return this.handleRejectedFix(fix);
 
-    this.lastFix = fix;
+    const freshFix = this.getFreshFix();
+    this.lastFix = freshFix && isCoarseRepeat(freshFix, fix) ? freshFix : fix;
     this.firstRejectedFix = null;
     this.isContradicted = false;
     this.isInterrupted = false;

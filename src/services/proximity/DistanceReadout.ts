@@ -8,7 +8,7 @@ export const AVERAGE_READING_COUNT = 5;
 const IMMEDIATE_CHANGE_DB = 4;
 const HOLD_DURATION_MS = 3 * SECOND_MS;
 
-export interface ReadoutValue {
+interface ReadoutValue {
   distance: DisplayDistance;
   /** The moving average that `distance` was computed from. */
   averageRssiDbm: number;

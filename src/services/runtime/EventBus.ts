@@ -36,8 +36,6 @@ interface ServiceEvents {
   linkOpened: [trackerId: string, isAdopted: boolean];
   /** Emitted once at start, then whenever `phoneStore` is updated. */
   phoneStateChanged: [];
-  /** A retention cleanup has finished and deleted at least one row. */
-  recordsExpired: [];
   recordWritten: [record: LocationRecord];
   scanFailed: [];
   statusChanged: [change: StatusChange];

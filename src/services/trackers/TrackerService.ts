@@ -5,7 +5,7 @@ import type { Result } from '../../utils/result';
 import type { SoundController } from '../bluetooth/SoundController';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
-export type ProfileUpdateResult = Result<null, NameErrorCode | 'tracker_removed'>;
+type ProfileUpdateResult = Result<null, NameErrorCode | 'tracker_removed'>;
 export type TrackerAlertChoices = Pick<
   Tracker,
   'separationMode' | 'isBackInRangeAlertOn' | 'isRingPhoneOn'

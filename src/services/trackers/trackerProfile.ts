@@ -3,7 +3,7 @@ import type { Tracker } from '../../db/schema';
 import type { Result } from '../../utils/result';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
-export type AvatarPhoto = { kind: 'stored'; fileName: string } | { kind: 'picked'; uri: string };
+type AvatarPhoto = { kind: 'stored'; fileName: string } | { kind: 'picked'; uri: string };
 
 /** What the user enters when naming or editing a tracker. */
 export interface TrackerProfile {

@@ -32,7 +32,7 @@ export class BackgroundTask {
     await tasks.runTask('Fix filter restore', () => this.position.restoreFilter());
     this.receiveFixes(fixes);
     await tasks.runTask('Fix filter save', () => this.position.saveFilter());
-    await this.scanBriefly();
+    await this.runHeadlessScan();
   }
 
   private receiveFixes(fixes: Fix[]): void {
@@ -40,7 +40,7 @@ export class BackgroundTask {
     for (const fix of orderedFixes) this.position.receiveFix(fix);
   }
 
-  private async scanBriefly(): Promise<void> {
+  private async runHeadlessScan(): Promise<void> {
     const releaseScan = this.scans.requestScan('low_latency');
     await new Promise<void>((resolve) =>
       this.context.scheduler.scheduleTask(HEADLESS_SCAN_DURATION_MS, resolve),

@@ -54,7 +54,6 @@ export class LocationRecorder {
         if (!contact.isAwaitingFix) this.handleSighting(contact, fix);
       }),
     );
-    events.addListener('recordsExpired', () => this.replaceExpiredRecords());
     scheduler.scheduleRepeatingTask(OVERDUE_CHECK_INTERVAL_MS, () => {
       if (this.position.getFreshFix()) return;
       this.forEachConnected((contact) => {
@@ -67,15 +66,6 @@ export class LocationRecorder {
     for (const contact of this.contacts.values()) {
       if (contact.isConnected)
         void this.context.tasks.runTask('Record check', () => callback(contact));
-    }
-  }
-
-  /** A tracker that has not moved for the whole retention period has lost its only record. */
-  private replaceExpiredRecords(): void {
-    for (const contact of this.contacts.values()) {
-      if (this.context.repositories.records.findNewestRecord(contact.trackerId)) continue;
-      contact.checkDueAtMs = 0;
-      if (contact.isConnected) this.locateContact(contact);
     }
   }
 
@@ -114,10 +104,13 @@ export class LocationRecorder {
     const contact = this.contacts.get(trackerId);
     this.contacts.delete(trackerId);
     if (contact?.isConnected) {
-      const recordedAt = this.context.adapters.clock.getNowMs();
+      const lostAt = this.context.adapters.clock.getNowMs();
       if (!this.position.getFreshFix()) this.locationUpdates.requestBurst();
       this.position.requestFix((fix) => {
-        if (fix) this.writer.writeRecord({ trackerId, source: 'disconnect', fix, recordedAt });
+        if (!fix) return;
+        // The fix's own time makes the screens show the location's age.
+        const recordedAt = this.isFixOutdated(trackerId, fix) ? fix.timestampMs : lostAt;
+        this.writer.writeRecord({ trackerId, source: 'disconnect', fix, recordedAt });
       });
     } else if (contact?.lastSighting) {
       this.writer.writeRecord({ trackerId, source: 'disconnect', ...contact.lastSighting });
@@ -163,14 +156,20 @@ export class LocationRecorder {
     const lastRecord = repositories.records.findNewestRecord(contact.trackerId);
     if (!lastRecord || hasMoved(lastRecord, fix)) return this.writeRecord(contact, 'periodic', fix);
 
-    // After a time without run time, an old fix does not show that the phone stayed where it was.
-    const nowMs = adapters.clock.getNowMs();
-    if (nowMs - fix.timestampMs > MAX_FIX_AGE_MS && !isTrackedUntil(lastRecord, nowMs)) return;
-    // `nowMs` precedes `recordedAt` when the clock was set back.
-    const confirmedAt = Math.max(nowMs, lastRecord.recordedAt);
+    if (this.isFixOutdated(contact.trackerId, fix)) return;
+    // The current time precedes `recordedAt` when the clock was set back.
+    const confirmedAt = Math.max(adapters.clock.getNowMs(), lastRecord.recordedAt);
     repositories.records.updateRecord(lastRecord.id, { confirmedAt });
     contact.checkDueAtMs = scheduler.getMonotonicMs() + RECORD_PERIOD_MS;
     events.emitEvent('dataChanged', ['trackers', 'records'], lastRecord);
+  }
+
+  /** After a break in tracking, an old fix does not show that the phone stayed where it was. */
+  private isFixOutdated(trackerId: string, fix: Fix): boolean {
+    const nowMs = this.context.adapters.clock.getNowMs();
+    if (nowMs - fix.timestampMs <= MAX_FIX_AGE_MS) return false;
+    const lastRecord = this.context.repositories.records.findNewestRecord(trackerId);
+    return !lastRecord || !isTrackedUntil(lastRecord, nowMs);
   }
 
   private writeRecord(contact: Contact, source: LocationRecord['source'], fix: Fix): void {

@@ -17,7 +17,7 @@ export class RetentionService {
     const cutoffMs = this.getCutoffMs(retentionDays);
     return this.context.repositories.trackers
       .listTrackers()
-      .filter(({ lastLocation }) => lastLocation !== null && lastLocation.recordedAt < cutoffMs);
+      .filter(({ lastLocation }) => lastLocation !== null && lastLocation.confirmedAt < cutoffMs);
   }
 
   /** Deletes expired rows in batches, so that screens stay responsive. */
@@ -35,7 +35,8 @@ export class RetentionService {
       this.isCleanupRunning = false;
       const rowCount = this.deleteBatch();
       if (rowCount > 0) this.scheduleBatch(previousRowCount + rowCount);
-      else if (previousRowCount > 0) this.finishCleanup();
+      else if (previousRowCount > 0)
+        this.context.events.emitEvent('dataChanged', ['trackers', 'records', 'alerts']);
     });
   }
 
@@ -52,11 +53,5 @@ export class RetentionService {
       }
       return recordCount;
     });
-  }
-
-  private finishCleanup(): void {
-    const { events } = this.context;
-    events.emitEvent('dataChanged', ['trackers', 'records', 'alerts']);
-    events.emitEvent('recordsExpired');
   }
 }

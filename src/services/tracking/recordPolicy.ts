@@ -26,6 +26,15 @@ export function getRemainingPeriodMs(
   return elapsedMs < 0 ? 0 : Math.max(0, RECORD_PERIOD_MS - elapsedMs);
 }
 
+/** Returns whether `fix` only repeats the accurate `previousFix`, with a coarse accuracy. */
+export function isCoarseRepeat(previousFix: Fix, fix: Fix): boolean {
+  return (
+    previousFix.accuracyM <= COARSE_ACCURACY_M &&
+    fix.accuracyM > COARSE_ACCURACY_M &&
+    !hasMoved(previousFix, fix)
+  );
+}
+
 /** Returns whether tracking ran without a break from `record` until `atMs`. */
 export function isTrackedUntil(record: Pick<LocationRecord, 'confirmedAt'>, atMs: number): boolean {
   return atMs - record.confirmedAt <= MAX_UNCONFIRMED_MS;

@@ -3,9 +3,9 @@ import {
   moveTagIntoRange,
   moveTagOutOfRange,
   moveTagToEdgeOfRange,
-  runHeadlessTask,
 } from './alertTestSupport';
 import {
+  runHeadlessTask,
   listAlerts,
   restartServices,
   startWithTracker,

@@ -1,9 +1,4 @@
-import {
-  listAlertKinds,
-  moveTagIntoRange,
-  moveTagOutOfRange,
-  runHeadlessTask,
-} from './alertTestSupport';
+import { listAlertKinds, moveTagIntoRange, moveTagOutOfRange } from './alertTestSupport';
 import { seedArea, seedRecord, seedTracker } from '../../../../test/support/seedData';
 import {
   createTestPhone,
@@ -11,7 +6,12 @@ import {
   HOME,
   movePhone,
 } from '../../../../test/support/testPhone';
-import { listAlerts, startServices, startWithTracker } from '../../../../test/support/testServices';
+import {
+  runHeadlessTask,
+  listAlerts,
+  startServices,
+  startWithTracker,
+} from '../../../../test/support/testServices';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import type { NewArea } from '../../../db/schema';
 import { offsetPosition } from '../../../utils/geo';
@@ -173,6 +173,7 @@ describe('after the app was terminated during a separation', () => {
     const { phone } = await terminateAndTravel();
 
     await runHeadlessTask(phone);
+    await phone.clock.advanceTime(15 * SECOND_MS);
     await runHeadlessTask(phone);
 
     expect(phone.notifier.shownNotifications).toMatchObject([{ title: 'Keys was left behind' }]);
@@ -181,7 +182,7 @@ describe('after the app was terminated during a separation', () => {
   it('alerts within one headless run that has a batch of fixes', async () => {
     const { phone, fixBatch } = await terminateAndTravel();
 
-    await runHeadlessTask(phone, fixBatch);
+    await runHeadlessTask(phone, ...fixBatch);
 
     expect(phone.notifier.shownNotifications).toMatchObject([{ title: 'Keys was left behind' }]);
   });
@@ -190,7 +191,7 @@ describe('after the app was terminated during a separation', () => {
     const { phone, tag, fixBatch } = await terminateAndTravel();
     moveTagIntoRange(phone, tag);
 
-    const services = await runHeadlessTask(phone, fixBatch);
+    const services = await runHeadlessTask(phone, ...fixBatch);
 
     expect(listAlertKinds(services)).toEqual([]);
   });

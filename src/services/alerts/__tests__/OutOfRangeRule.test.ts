@@ -3,11 +3,11 @@ import {
   moveTagIntoRange,
   moveTagOutOfRange,
   moveTagToEdgeOfRange,
-  runHeadlessTask,
 } from './alertTestSupport';
 import { seedArea } from '../../../../test/support/seedData';
 import { enterBackground, enterForeground } from '../../../../test/support/testPhone';
 import {
+  runHeadlessTask,
   listAlerts,
   restartServices,
   startServices,

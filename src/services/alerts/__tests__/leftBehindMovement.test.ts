@@ -1,11 +1,11 @@
 import {
-  addFixJitter,
   disableBursts,
   listAlertKinds,
   moveTagOutOfRange,
   moveTagToEdgeOfRange,
   walkUntilNotified,
 } from './alertTestSupport';
+import { addFixJitter } from '../../../../test/support/addFixJitter';
 import { enterBackground, HOME, movePhone } from '../../../../test/support/testPhone';
 import { startWithTracker } from '../../../../test/support/testServices';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../constants/time';

@@ -1,11 +1,10 @@
-import {
-  listAlertKinds,
-  moveTagIntoRange,
-  moveTagOutOfRange,
-  runHeadlessTask,
-} from './alertTestSupport';
+import { listAlertKinds, moveTagIntoRange, moveTagOutOfRange } from './alertTestSupport';
 import { movePhone } from '../../../../test/support/testPhone';
-import { restartServices, startWithTracker } from '../../../../test/support/testServices';
+import {
+  runHeadlessTask,
+  restartServices,
+  startWithTracker,
+} from '../../../../test/support/testServices';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 
 describe.each(['left_behind', 'out_of_range'] as const)(

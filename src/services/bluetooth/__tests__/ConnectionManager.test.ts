@@ -159,3 +159,15 @@ describe('backoff', () => {
     expect(getStatus(services, tracker.id)).toBe('connected');
   });
 });
+
+it('replaces a slow pending connect with a direct one when the user asks to connect', async () => {
+  const { phone, tag, tracker, services } = await startWithTracker({ tag: { isInRange: false } });
+  // Changing the tag directly makes it advertise without completing the pending connect.
+  tag.isInRange = true;
+  await phone.clock.advanceTime(5000);
+
+  await services.connections.requestLink(tracker.id);
+  await phone.clock.advanceTime(1000);
+
+  expect(getStatus(services, tracker.id)).toBe('connected');
+});

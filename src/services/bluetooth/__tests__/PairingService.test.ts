@@ -90,12 +90,18 @@ describe('a successful pairing', () => {
     expect(countResources()).toEqual({ rowCount: 1, fileCount: 1, linkCount: 1 });
   });
 
-  it('adds a 20th tracker within the link limit, although the serials are equal', async () => {
+  it('adds a 20th tracker within the link limit', async () => {
     const { phone, pairTag } = await startWithUnpairedTag({}, 19);
 
     expect(await pairTag()).toMatchObject({ ok: true });
     expect(phone.ble.peakLinkCount).toBe(5);
   });
+});
+
+it('adds a second tracker that has the same serial', async () => {
+  const { pairTag } = await startWithUnpairedTag({}, 1);
+
+  expect(await pairTag()).toMatchObject({ ok: true });
 });
 
 describe('a refused pairing', () => {

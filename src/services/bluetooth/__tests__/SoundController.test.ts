@@ -47,6 +47,7 @@ it("stops when the tag's button is pressed", async () => {
   const { phone, tag, getSound } = await startRinging();
 
   phone.ble.pressButton(tag.hardwareId);
+  await phone.clock.advanceTime(0);
 
   expect(getSound()).toEqual(SILENT);
 });

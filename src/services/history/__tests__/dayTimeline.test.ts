@@ -45,3 +45,9 @@ it('puts a gap row between a disconnect and a connect an hour later', () => {
 
   expect(rows[1]).toMatchObject({ kind: 'gap', durationMs: 3_600_000 });
 });
+
+it('does not hide a 10 h absence inside a run', () => {
+  const records = [...buildReconnects(4), buildRecord({ minute: 600, source: 'connect' })];
+
+  expect(buildTimeline(records, []).map(({ kind }) => kind)).toEqual(['record', 'gap', 'run']);
+});

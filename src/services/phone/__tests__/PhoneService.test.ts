@@ -57,7 +57,7 @@ it('connects trackers once a postponed Bluetooth permission is granted', async (
   const { tracker } = await seedTracker(phone);
   const services = await startServices(phone);
 
-  await services.phone.resolveProblem('bluetooth_refused');
+  await services.phoneService.resolveProblem('bluetooth_refused');
   await phone.clock.advanceTime(1000);
 
   expect(getStatus(services, tracker.id)).toBe('connected');
@@ -78,7 +78,7 @@ it.each([
     phone.permissions.current = buildPermissions('blocked');
     const services = await startServices(phone);
 
-    await services.phone.resolveProblem(problem);
+    await services.phoneService.resolveProblem(problem);
 
     expect(phone.permissions.openedPages).toEqual([expectedPage]);
   },

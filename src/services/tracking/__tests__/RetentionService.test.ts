@@ -90,12 +90,12 @@ it.each([
   },
 );
 
-it('replaces the expired only record of a stationary connected tracker at once', async () => {
+it('keeps an old record that periodic checks still confirm', async () => {
   const { phone, services, tracker } = await startWithTracker();
   phone.clock.setWallClock(START_TIME_MS + 366 * DAY_MS);
   await phone.clock.advanceTime(MINUTE_MS);
 
   await runCleanup(phone, services);
 
-  expect(summarizeRecords(services, tracker.id)).toEqual(['periodic 0 m']);
+  expect(summarizeRecords(services, tracker.id)).toEqual(['connect 0 m']);
 });
