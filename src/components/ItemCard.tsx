@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
   },
   text: { flex: 1, gap: 2 },
   titleLine: {

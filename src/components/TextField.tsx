@@ -69,6 +69,9 @@ const useStyles = makeStyles(({ palette }) => ({
   invalidFrame: { borderColor: palette.danger },
   icon: { marginVertical: 0, paddingLeft: spacing.md, paddingRight: 0 },
   input: {
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,

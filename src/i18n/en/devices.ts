@@ -90,7 +90,7 @@ export const devices = {
     serial: 'Serial',
     notReported: 'Not reported',
     removedTitle: 'This tracker was removed',
-    removedMessage: 'Its history, areas and alerts were deleted with it.',
+    removedMessage: 'Its history, areas and alerts are gone too.',
     showList: 'See your trackers',
   },
   sound: {

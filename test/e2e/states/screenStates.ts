@@ -159,6 +159,15 @@ export const SCREEN_STATES = [
     'areas-empty-always-refused': [refuseAlways, WALLET, 'Areas'],
     'areas-disclosure': [refuseAlways, KEYS, 'Areas', 'Change'],
     'areas-error': [KEYS, failAreaQueries, 'Areas'],
+    crash: [
+      async (app) => {
+        app.expectedErrorPattern = /getCalendarPreferences/;
+      },
+      runInPage(
+        () => void Object.assign(simulator.phone.systemUi, { getCalendarPreferences: null }),
+      ),
+      WALLET,
+    ],
     'areas-loading': [
       WALLET,
       turnBluetoothOff,
