@@ -16,7 +16,7 @@ type SoundResult = Result<null, 'sound_failed'>;
 /** Rings tags, and makes sure that none is left ringing. */
 export class SoundController {
   private readonly scheduledStops = new Map<string, Unsubscribe>();
-  /** Trackers that were sent `HIGH_ALERT` and have not accepted `NO_ALERT` since. */
+  /** Trackers that may be ringing, until they accept `NO_ALERT`. */
   private readonly unsilencedIds = new Set<string>();
 
   constructor(
@@ -25,7 +25,11 @@ export class SoundController {
   ) {}
 
   subscribeToEvents(): void {
-    const { events } = this.context;
+    const { events, phoneStore, repositories } = this.context;
+    // An earlier run may have ended while a tag rang. A headless run writes to no tag.
+    if (phoneStore.getState().appState !== 'headless') {
+      for (const { id } of repositories.trackers.listTrackers()) this.unsilencedIds.add(id);
+    }
     events.addListener('linkClosed', (trackerId) => this.setRinging(trackerId, false));
     events.addListener('linkOpened', (trackerId) => this.stopSound(trackerId));
     events.addListener('buttonPressed', (trackerId) => this.stopSound(trackerId));

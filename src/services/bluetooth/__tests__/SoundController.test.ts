@@ -1,5 +1,9 @@
 import { enterBackground } from '../../../../test/support/testPhone';
-import { advanceUntilSettled, startWithTracker } from '../../../../test/support/testServices';
+import {
+  restartServices,
+  advanceUntilSettled,
+  startWithTracker,
+} from '../../../../test/support/testServices';
 
 const RINGING = { alertLevel: 2, isShownAsRinging: true };
 const SILENT = { alertLevel: 0, isShownAsRinging: false };
@@ -110,4 +114,12 @@ it.each([
 
   expect(result).toEqual({ ok: false, code: 'sound_failed' });
   expect(services.trackerStore.getState().ringingIds).toEqual([]);
+});
+
+it('silences a tag that was ringing when the app ended', async () => {
+  const { phone, tag } = await startRinging();
+
+  await restartServices(phone);
+
+  expect(tag.alertLevel).toBe(0);
 });
