@@ -34,17 +34,28 @@ it('stops updates when the last tracker is removed', async () => {
   expect(listSubscriptions(phone)).toEqual([]);
 });
 
-it('uses one subscription and no RSSI polling for five stationary tags over 8 h in the background', async () => {
-  const phone = await createTestPhone();
-  const seeds = await seedTrackers(phone, 5);
-  await startServices(phone);
+describe('five stationary tags over 8 h in the background', () => {
+  async function runInBackground() {
+    const phone = await createTestPhone();
+    const seeds = await seedTrackers(phone, 5);
+    await startServices(phone);
+    enterBackground(phone);
+    await phone.clock.advanceTime(8 * HOUR_MS);
+    return { phone, seeds };
+  }
 
-  enterBackground(phone);
-  await phone.clock.advanceTime(8 * HOUR_MS);
+  it('share one location subscription', async () => {
+    const { phone } = await runInBackground();
 
-  expect(listSubscriptions(phone)).toEqual(['balanced background']);
-  expect(phone.location.startedProfiles).toEqual(['balanced']);
-  expect(seeds.flatMap(({ tag }) => tag.operations)).not.toContain('readRssiDbm');
+    expect(listSubscriptions(phone)).toEqual(['balanced background']);
+    expect(phone.location.startedProfiles).toEqual(['balanced']);
+  });
+
+  it('cause no RSSI polling', async () => {
+    const { seeds } = await runInBackground();
+
+    expect(seeds.flatMap(({ tag }) => tag.operations)).not.toContain('readRssiDbm');
+  });
 });
 
 it('starts the subscription again on resume', async () => {
