@@ -63,6 +63,8 @@ export default function PreviewMap(props: MapRendererProps): ReactElement {
 
   const { lat, lon } = camera.center;
   useEffect(() => {
+    // MapLibre notices a new container size late, and would ease to the old size's centre.
+    map?.resize();
     map?.easeTo({
       center: { lat, lon },
       zoom: camera.zoom,
